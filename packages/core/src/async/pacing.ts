@@ -1,0 +1,18 @@
+const SLICE_MS = 24;
+
+export function delay(milliseconds: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(() => resolve(), milliseconds));
+}
+
+/**
+ * Long work awaits the returned function between steps, so that touches and frames get through.
+ * It yields with a timer because `setImmediate` is only a microtask on Hermes.
+ */
+export function createPacer(): () => Promise<void> {
+  let sliceStart = Date.now();
+  return async () => {
+    if (Date.now() - sliceStart < SLICE_MS) return;
+    await delay(0);
+    sliceStart = Date.now();
+  };
+}

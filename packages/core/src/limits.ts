@@ -1,0 +1,13 @@
+const MB = 1024 * 1024;
+
+/** Past one of these the user gets a quick message that names it, and nothing is lost. */
+export const LIMITS = {
+  items: 50_000,
+  nameLength: 120,
+  editableBytes: 20 * MB,
+  previewBytes: 5 * MB,
+  indexedBytes: 2 * MB,
+  extractableBytes: 100 * MB,
+  unconfirmedImportBytes: 200 * MB,
+  backupBytes: 4096 * MB,
+} as const;

@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions, viewport: { width: 390, height: 800 } },
+  projects: [
+    { name: 'browser', testDir: 'test/browser' },
+    { name: 'corpus', testDir: 'test/corpus' },
+  ],
+});
