@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+
+import { App } from '@foxleaf/mobile/src/App';
+import type { DeviceParts } from '@foxleaf/mobile/src/device/parts';
+
+import { exportPdf } from './standIns/exportPdf';
+import { addressOf, handOff } from './standIns/handOff';
+import { PdfView } from './standIns/PdfView';
+import { pickers } from './standIns/pickers';
+import { storage } from './standIns/storage';
+import { WebPage } from './standIns/WebPage';
+
+const browser: DeviceParts = {
+  storage,
+  pickers,
+  handOff,
+  WebPage,
+  PdfView,
+  newId: () => crypto.randomUUID(),
+  exportPdf,
+  addressOf,
+};
+
+registerRootComponent(() => <App device={browser} />);
