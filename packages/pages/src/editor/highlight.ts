@@ -1,0 +1,41 @@
+import { type Language, StreamLanguage } from '@codemirror/language';
+import { classHighlighter, highlightCode } from '@lezer/highlight';
+
+import { loadPart } from '../bridge/connect';
+import type * as LanguagesPart from '../parts/languages';
+import { escapeHtml } from '../preview/markup';
+
+const UNCOLOURED = new Set(['', 'plain', 'plaintext', 'text', 'txt']);
+
+const languages = new Map<string, Language>();
+
+/** Null for a language that has no colouring. */
+export async function loadLanguage(languageOrAlias: string): Promise<Language | null> {
+  const name = languageOrAlias.toLowerCase();
+  if (UNCOLOURED.has(name)) return null;
+  const parser = (await loadPart<typeof LanguagesPart>('languages')).parsers.get(name);
+  if (!parser) return null;
+  const language = languages.get(name) ?? StreamLanguage.define(parser);
+  languages.set(name, language);
+  return language;
+}
+
+/** The code, escaped, with a `tok-*` span around each token. */
+export async function highlightedHtml(
+  code: string,
+  languageOrAlias: string,
+): Promise<string | null> {
+  const language = await loadLanguage(languageOrAlias);
+  if (!language) return null;
+  let html = '';
+  highlightCode(
+    code,
+    language.parser.parse(code),
+    classHighlighter,
+    (text, classes) => {
+      html += classes ? `<span class="${classes}">${escapeHtml(text)}</span>` : escapeHtml(text);
+    },
+    () => (html += '\n'),
+  );
+  return html;
+}
