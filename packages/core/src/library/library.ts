@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../async/emitter';
 import type { Item, NoteKind } from '../items/item';
 import type { Settings } from '../settings/settings';
-import type { Storage } from '../storage/storage';
+import type { ByteRange, Storage } from '../storage/storage';
 
 export interface StoredText {
   /** With LF line ends and no byte-order mark. */
@@ -16,6 +16,32 @@ export interface ArrivedFile {
   /** As the picker gave it. It is mended and made unique. */
   readonly fileName: string;
   readonly mimeType: string | null;
+}
+
+/** An item of a backup, whose content has been unpacked to `path` in scratch space. */
+export interface StagedItem {
+  readonly item: Item;
+  readonly path: string;
+}
+
+export interface RestoreOutcome {
+  /** As they now are in the library. */
+  readonly added: readonly Item[];
+  /** How many were left out because their id was there already. */
+  readonly skipped: number;
+  /** How many of the added ones took another name. */
+  readonly renamed: number;
+}
+
+/** The library at one moment. Saves, deletes and restores go on, and do not show in it. */
+export interface Snapshot {
+  readonly items: readonly Item[];
+  readonly settings: Settings;
+  /** As the file system reports it. Throws when the file is missing. */
+  size(id: string): Promise<number>;
+  read(id: string, range: ByteRange): Promise<Uint8Array>;
+  /** Frees the files that were kept for it. Never throws. */
+  release(): Promise<void>;
 }
 
 export type LibraryEvent =
@@ -38,11 +64,14 @@ export interface Library {
   subscribe(listener: (event: LibraryEvent) => void): Unsubscribe;
 
   createNote(kind: NoteKind): Promise<Item>;
+  /** Moves the file in, or removes it on failure. Calls that overlap share one write of the list. */
   adopt(file: ArrivedFile): Promise<Item>;
   duplicate(id: string): Promise<Item>;
   /** Why this item cannot take that name, or null when it can. */
   nameProblem(id: string, name: string): string | null;
   rename(id: string, name: string): Promise<void>;
+  /** Names a note after the first line of `text`, if it is still "Untitled". */
+  nameUntitled(id: string, text: string): Promise<void>;
   setPinned(id: string, pinned: boolean): Promise<void>;
   delete(id: string): Promise<void>;
   changeSettings(change: Partial<Settings>): Promise<void>;
@@ -52,8 +81,14 @@ export interface Library {
   saveText(id: string, content: StoredText): Promise<void>;
   rememberPosition(id: string, position: number): void;
 
+  snapshot(): Promise<Snapshot>;
+  /** Adds all of the items whose id is new, or none. Their staged files are moved, not copied. */
+  merge(staged: readonly StagedItem[]): Promise<RestoreOutcome>;
+  /** Swaps every item and the settings, or nothing. */
+  replace(staged: readonly StagedItem[], settings: Settings): Promise<RestoreOutcome>;
+
   /** An unused path, for a file or a folder. Whatever is left there goes at the next launch. */
   scratchPath(): string;
-  /** Writes what follows a save lazily. Waits for no timer. */
+  /** Does now what is otherwise done lazily. Waits for no timer, and never throws. */
   flush(): Promise<void>;
 }

@@ -1,0 +1,40 @@
+import { getBOMEncoding, legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { chardet } from 'jschardet';
+
+/** Where the detector's name for an encoding is not the decoder's. */
+const WEB_NAMES: Partial<Record<string, string>> = {
+  CP874: 'windows-874',
+  CP932: 'shift_jis',
+  CP949: 'euc-kr',
+};
+
+interface DecodeOptions {
+  /** The app wrote these bytes, so there is nothing to detect. */
+  readonly isUtf8?: boolean;
+  /** Decodes only the characters that fit. A few bytes beyond it help to tell the encoding. */
+  readonly maxBytes?: number;
+}
+
+function encodingOf(bytes: Uint8Array): string | null {
+  const { encoding } = chardet.detect(bytes, {
+    maxBytes: Math.max(bytes.length, 1),
+    encodingEra: chardet.EncodingEra.MODERN_WEB,
+    preferSuperset: true,
+  });
+  return encoding && normalizeEncoding(WEB_NAMES[encoding.toUpperCase()] ?? encoding);
+}
+
+/** Drops a byte-order mark, and leaves line ends as they are. */
+export function decodeText(
+  bytes: Uint8Array,
+  { isUtf8 = false, maxBytes = bytes.length }: DecodeOptions = {},
+): string {
+  const encoding = (!isUtf8 && encodingOf(bytes)) || 'utf-8';
+  const text = legacyHookDecode(bytes.subarray(0, maxBytes), encoding);
+  return maxBytes < bytes.length && text.endsWith('\ufffd') ? text.slice(0, -1) : text;
+}
+
+/** No NUL byte means text. UTF-16 is full of them, and is known by its byte-order mark. */
+export function looksLikeText(start: Uint8Array): boolean {
+  return !start.includes(0) || getBOMEncoding(start) !== null;
+}
