@@ -47,6 +47,8 @@ export interface PdfViewProps {
   onLoad(pageCount: number): void;
   onPage(index: number): void;
   onZoom(zoomed: boolean): void;
+  /** A tapped link that leads out of the document. */
+  onLink(url: string): void;
   onError(): void;
 }
 

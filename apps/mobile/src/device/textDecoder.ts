@@ -1,0 +1,4 @@
+import { TextDecoder as FullTextDecoder } from '@exodus/bytes/encoding.js';
+
+// jschardet tries each likely encoding on the global TextDecoder, and Expo's knows only UTF-8.
+Object.assign(globalThis, { TextDecoder: FullTextDecoder });
