@@ -1,0 +1,45 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import { type Item, shownNameOf } from '@foxleaf/core/items/item';
+
+import { Zoomable } from './Zoomable';
+import { services } from '../../stores/services';
+
+interface Props {
+  readonly item: Item;
+  /** The file is damaged, or of a format that this device cannot draw. */
+  onError(): void;
+}
+
+export function Picture({ item, onError }: Props): ReactElement {
+  const [uri, setUri] = useState<string>();
+
+  useEffect(() => {
+    const address = services().device.addressOf(item.storagePath).catch(onError);
+    void address.then((found) => setUri(found?.uri));
+    return () => void address.then((found) => found?.release());
+  }, [item.storagePath, onError]);
+
+  return (
+    <Zoomable>
+      {uri ? (
+        <Image
+          accessible
+          aria-label={shownNameOf(item)}
+          source={{ uri }}
+          resizeMode="contain"
+          // Android decodes a large photo at this multiple of the view: enough to zoom, yet bounded.
+          resizeMethod="resize"
+          resizeMultiplier={2}
+          onError={onError}
+          style={styles.picture}
+        />
+      ) : null}
+    </Zoomable>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flex: 1 },
+});
