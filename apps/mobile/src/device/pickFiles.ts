@@ -10,7 +10,7 @@ import { newId } from './newId';
 import type { Pickers } from './parts';
 import { barePathOf, fileToWrite } from './sandbox';
 
-type Source = Pick<PickedFile, 'copyTo' | 'discard'>;
+type Source = Pick<PickedFile, 'needsNoSpace' | 'copyTo' | 'discard'>;
 
 const waitingRoom = new Directory(Paths.cache, 'picked');
 
@@ -31,6 +31,7 @@ async function fromInbox(uri: string): Promise<Source> {
   }
   const waitingAt = copy.uri;
   return {
+    needsNoSpace: true,
     copyTo: async (path) => new File(waitingAt).move(fileToWrite(path)),
     discard: () => deleteAsync(waitingAt, { idempotent: true }),
   };

@@ -1,6 +1,7 @@
 import { Refusal } from '../refusal';
 import type { PickedFile } from '../storage/picked';
 import type { FileStore } from '../storage/storage';
+import { explainFailedWrite } from '../storage/writing';
 
 const POLL_MS = 200;
 
@@ -19,16 +20,20 @@ function watchSize(files: FileStore, path: string, onSize: (bytes: number) => vo
   };
 }
 
-/** Brings a picked file to a sandbox path, and returns its size. A failure leaves nothing there. */
+/** Brings a picked file to a sandbox path, and returns its size. */
 export async function copyIn(
   files: FileStore,
   file: PickedFile,
   path: string,
   onProgress: (copiedBytes: number) => void,
 ): Promise<number> {
+  // A copy that cannot fit would fill the disk first, and make saves fail meanwhile.
+  const noRoom = file.needsNoSpace ? null : await explainFailedWrite(files, null, file.size ?? 0);
+  if (noRoom instanceof Refusal) throw noRoom;
+
   const stopWatching = watchSize(files, path, onProgress);
   try {
-    await SPACE(files, file.size ?? 0, () => file.copyTo(path));
+    await file.copyTo(path);
     const copy = await files.stat(path);
     // A cloud app may understate a size, so only a shortfall is a fault.
     if (!copy || copy.size < (file.size ?? 0)) {
@@ -36,8 +41,7 @@ export async function copyIn(
     }
     return copy.size;
   } catch (error) {
-    await files.delete(path).catch(() => undefined);
-    throw error;
+    throw await explainFailedWrite(files, error);
   } finally {
     stopWatching();
   }

@@ -4,6 +4,8 @@ export interface PickedFile {
   readonly name: string;
   readonly size: number | null;
   readonly mimeType: string | null;
+  /** The picker has made its own copy, which `copyTo` only moves. */
+  readonly needsNoSpace?: boolean;
   /** Brings it to a sandbox path without holding it in memory. Cannot report progress or stop. */
   copyTo(path: string): Promise<void>;
   /** Frees whatever the picker left behind. Safe to call after `copyTo`. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -39,6 +39,9 @@ export function PdfViewer({ item, firstPage }: Props): ReactElement {
     setPage(index);
     library.rememberPosition(item.id, index);
   };
+
+  // A page that cannot be remembered now is written with the next change.
+  useEffect(() => () => void library.flush().catch(() => undefined), [library]);
 
   if (failed) {
     return (
