@@ -1,0 +1,19 @@
+/** A part of a block that is costly to finish, and so is kept while its block is being edited. */
+export interface Piece {
+  /** Stands in the draft. `finish` fills it in, once it is part of the page. */
+  readonly element: HTMLElement;
+  /** Equal signatures promise equal results. */
+  readonly signature: string;
+  /** `replaced` is what stood in its place before an edit. */
+  finish(replaced: Node | undefined): void | Promise<void>;
+}
+
+export function create<Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  className: string,
+  ...children: (Node | string)[]
+): HTMLElementTagNameMap[Tag] {
+  const element = Object.assign(document.createElement(tag), { className });
+  element.append(...children);
+  return element;
+}

@@ -1,0 +1,72 @@
+import createPurifier from 'dompurify';
+
+const words = (list: string): string[] => list.trim().split(/\s+/);
+
+const TAGS = words(`
+  a abbr address b bdi bdo big blockquote br caption center cite code col colgroup dd del details
+  dfn div dl dt em figcaption figure font h1 h2 h3 h4 h5 h6 hr i img input ins kbd li mark ol p pre
+  q rp rt ruby s samp section small span strike strong sub summary sup table tbody td tfoot th
+  thead time tr tt u ul var wbr`);
+
+/** Any other tag that is not allowed leaves its content behind. */
+export const DROPPED_WHOLE = words(`
+  iframe noembed noframes noscript script select style svg template textarea title`);
+
+const ATTRIBUTES = words(`
+  align alt aria-hidden aria-label checked class color colspan data-math data-task dir height href
+  id lang name open reversed role rowspan scope span src start style title type valign value width`);
+
+/** Formats prefix their classes, so that a note cannot borrow the editor's or the engine's. */
+const FORMAT_CLASS = /^(md|tex|language|math)-/;
+
+/** Longhands that take no address and cannot lift an element out of the text. */
+const SAFE_PROPERTY = new RegExp(
+  `^(${words(`
+    color background-color opacity display float clear vertical-align (min-|max-)?(width|height)
+    (margin|padding|font|text|white-space|flex)(-.+)? border(?!-image)-.+ (row|column)-gap
+    line-height letter-spacing list-style-type align-items justify-content`).join('|')})$`,
+);
+
+/** What the purifier puts before every `id` and `name`. */
+export const ANCHOR_PREFIX = 'user-content-';
+
+// A document with no window: nothing parsed into it runs or loads.
+const inert = document.createElement('template').content.ownerDocument;
+
+const purifier = createPurifier(window);
+purifier.setConfig({
+  ALLOWED_TAGS: TAGS,
+  ALLOWED_ATTR: ATTRIBUTES,
+  FORBID_CONTENTS: DROPPED_WHOLE,
+  ALLOW_ARIA_ATTR: false,
+  ALLOW_DATA_ATTR: false,
+  SANITIZE_NAMED_PROPS: true,
+  // The prefix already rules out clobbering, and this would drop the id of a heading like "Images".
+  SANITIZE_DOM: false,
+  IN_PLACE: true,
+});
+
+function narrow(element: HTMLElement): void {
+  for (const name of [...element.classList]) {
+    if (!FORMAT_CLASS.test(name)) element.classList.remove(name);
+  }
+  if (element.hasAttribute('style')) {
+    const kept = [...element.style].filter((property) => SAFE_PROPERTY.test(property));
+    const declare = (property: string) => `${property}:${element.style.getPropertyValue(property)}`;
+    element.setAttribute('style', kept.map(declare).join(';'));
+  }
+  if (element.matches('input:not([type="checkbox"])')) element.remove();
+}
+
+/** Unsanitised, so only for reading its text. */
+export function parseInert(html: string): HTMLElement {
+  return Object.assign(inert.createElement('div'), { innerHTML: html });
+}
+
+/** The result is still inert. Its pictures keep their `src`, and must be resolved before use. */
+export function sanitise(html: string): HTMLElement {
+  const root = parseInert(html);
+  purifier.sanitize(root);
+  root.querySelectorAll<HTMLElement>('[class], [style], input').forEach(narrow);
+  return root;
+}

@@ -1,0 +1,44 @@
+import { create } from './piece';
+
+const TASK_NAME_LENGTH = 120;
+
+/** `auto` looks past children that have a direction, so it goes on the outermost text holders. */
+function giveDirection(parent: Element): void {
+  for (const child of parent.children) {
+    if (child.hasAttribute('dir')) continue;
+    if (child.matches('div, section, center')) giveDirection(child);
+    child.setAttribute('dir', 'auto');
+  }
+}
+
+function frameTable(table: HTMLTableElement): void {
+  const typeset = /(^|\s)tex-/.test(table.className);
+  const frame = create('div', typeset ? 'table-frame' : 'table-frame table-ruled');
+  if (table.dir) frame.dir = table.dir;
+  table.removeAttribute('dir');
+  // The frame joins the inert document first, or the table's pictures would start to load.
+  table.replaceWith(frame);
+  frame.append(table);
+}
+
+function nameTask(box: HTMLInputElement, tickable: boolean): void {
+  let name = '';
+  for (let node = box.nextSibling; node && !/^[OU]L$/.test(node.nodeName); node = node.nextSibling) {
+    name += node.textContent ?? '';
+    if (name.length > TASK_NAME_LENGTH) break;
+  }
+  box.setAttribute('aria-label', name.trim().slice(0, TASK_NAME_LENGTH) || 'Task');
+  box.disabled = !tickable || box.dataset.task === undefined;
+  if (box.matches('li > [data-task]:first-child, li > p:first-child > [data-task]:first-child')) {
+    box.closest('li')?.classList.add('task');
+  }
+}
+
+/** Adds what every format's plain HTML needs, while the draft is still inert. */
+export function addStructure(draft: HTMLElement, tickable: boolean): void {
+  giveDirection(draft);
+  for (const element of draft.querySelectorAll('table, input')) {
+    if (element instanceof HTMLTableElement) frameTable(element);
+    else nameTask(element as HTMLInputElement, tickable);
+  }
+}

@@ -1,0 +1,68 @@
+/* The exported page. It carries the screen's styles, and these turn them black on white. */
+
+@page {
+  margin: 20mm 18mm;
+}
+
+html.paper,
+.paper body {
+  height: auto;
+  overflow: visible;
+}
+
+html.paper {
+  --font-size: 11pt;
+  --page: #fff;
+  --card: #fff;
+  --well: #f2f2f2;
+  --line: #ccc;
+  --ink: #000;
+  --soft-ink: #444;
+  --accent: #000;
+  --button: #999;
+  --danger: #a31515;
+  --success: #14602e;
+  --mark: #ffe9a3;
+  --on-mark: #000;
+  --markdown-ink: #803300;
+  --text-ink: #614b00;
+  --latex-ink: #4b2f94;
+  --pdf-ink: #8f1d28;
+  --code-ink: #14602e;
+  --other-ink: #164e7d;
+  color-scheme: only light;
+  print-color-adjust: exact;
+}
+
+.paper .preview {
+  display: block;
+  max-width: none;
+  padding: 0;
+  line-height: 1.45;
+}
+
+.paper .preview :is(pre, .table-frame, .diagram, [data-math]) {
+  overflow: visible;
+}
+
+.paper .preview pre {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+.paper .preview .katex-display > .katex {
+  white-space: normal;
+}
+
+.paper :is(h1, h2, h3, h4, h5, h6, summary, .code-strip) {
+  break-after: avoid;
+}
+
+.paper :is(tr, figure, .diagram, [data-math='display']) {
+  break-inside: avoid;
+}
+
+.paper :is(img, .diagram > svg) {
+  min-width: 0 !important;
+  max-height: 230mm;
+}
