@@ -5,11 +5,10 @@ import { EditorView, keymap } from '@codemirror/view';
 import { applyLook } from './look';
 import { createPanes } from './panes';
 import { editorTheme } from '../editor/theme';
-import type { Preview, PreviewOptions } from '../preview/preview';
+import { createPreview } from '../preview/createPreview';
+import type { Preview } from '../preview/preview';
 import type { Channel } from '../protocol/channel';
 import type { DocumentHost, DocumentPage, Layout } from '../protocol/document';
-
-const createPreview = (_options: PreviewOptions): Preview | undefined => undefined;
 
 export function createDocumentPage(app: Channel<DocumentHost>): DocumentPage {
   const panes = createPanes();

@@ -13,6 +13,10 @@ export interface DiagramColours {
 let drawn = 0;
 
 export async function drawDiagram(source: string, colours: DiagramColours | null): Promise<string> {
-  mermaid.initialize({ startOnLoad: false, securityLevel: 'strict', theme: colours?.dark ? 'dark' : 'neutral' });
+  mermaid.initialize({
+    startOnLoad: false,
+    securityLevel: 'strict',
+    theme: colours?.dark ? 'dark' : 'neutral',
+  });
   return (await mermaid.render(`diagram-${++drawn}`, source)).svg;
 }

@@ -6,6 +6,7 @@ import type { EditedSpan, FormatHost } from './format';
 import { FORMATS } from './formats';
 import type { Preview, PreviewOptions } from './preview';
 import { printableHtml } from './print';
+import { wholeCode } from './render/code';
 import { themeColours } from './render/diagrams';
 import { createPictureSource } from './render/pictures';
 import { create } from './render/piece';
@@ -102,10 +103,13 @@ export function createPreview(options: PreviewOptions): Preview {
 
   handleTaps(article, {
     follow: (target) => app.tell('follow', target),
-    copy: (text) => app.tell('copy', text),
+    copy(card) {
+      ready();
+      app.tell('copy', wholeCode(card, content, strip.blockAround(card)?.to ?? Infinity));
+    },
     tick(box, offsetInBlock) {
       ready();
-      const from = strip.blocks.find(({ element }) => element.contains(box))?.from ?? NaN;
+      const from = strip.blockAround(box)?.from ?? NaN;
       const offset = from + offsetInBlock;
       // A note's own HTML can name any offset.
       if (offset > 0 && /^\[[ x]\]$/i.test(source.sliceString(offset - 1, offset + 2))) {

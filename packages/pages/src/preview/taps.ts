@@ -1,7 +1,7 @@
 export interface TapActions {
   goToAnchor(id: string): void;
   follow(target: string): void;
-  copy(text: string): void;
+  copy(card: Element): void;
   tick(box: HTMLElement, offsetInBlock: number): void;
 }
 
@@ -16,7 +16,7 @@ function decoded(fragment: string): string {
 }
 
 function copyCode(button: Element, actions: TapActions): void {
-  actions.copy(button.closest('.code-card')?.querySelector('code')?.textContent ?? '');
+  actions.copy(button.closest('.code-card') as Element);
   button.textContent = 'Copied';
   setTimeout(() => (button.textContent = 'Copy'), COPIED_MS);
 }

@@ -97,7 +97,7 @@ export class Finder {
     };
     this.outdated = false;
 
-    for (let read = 0, published = Date.now(); read < length; ) {
+    for (let read = 0, published = Date.now(); read < length;) {
       const block = this.content.blockAt((start + read) % length);
       const found = block.from < start ? before : after;
       const count = [...findMatches(this.textOf(block), this.query)].length;

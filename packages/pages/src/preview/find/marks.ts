@@ -39,7 +39,7 @@ export function mark(block: HTMLElement, query: string): void {
   const { text, runs } = readText(block);
   const matches = [...findMatches(text, query)];
   // Going backwards leaves the offsets of all earlier text as they were.
-  for (let match; (match = matches.pop()); ) {
+  for (let match; (match = matches.pop());) {
     for (let run; (run = runs.at(-1)); runs.pop()) {
       const start = Math.max(0, match.from - run.from);
       const end = Math.min(run.node.length, match.to - run.from);

@@ -1,5 +1,9 @@
-import { create, type Piece } from './piece';
+import { create, frameFor, type Piece } from './piece';
+import { parseInert } from './sanitise';
 import { highlightedHtml } from '../../editor/highlight';
+import type { BlockDocument } from '../format';
+
+const codeOf = (pre: Element): string => pre.textContent.replace(/\n$/, '');
 
 export function languageOf(pre: HTMLElement): string {
   const classes = pre.querySelector('code')?.className ?? '';
@@ -8,19 +12,32 @@ export function languageOf(pre: HTMLElement): string {
 
 export function codePiece(pre: HTMLElement): Piece {
   const language = languageOf(pre);
-  const text = pre.textContent.replace(/\n$/, '');
-  const element = create('div', `code-card ${pre.className}`.trim());
-  pre.replaceWith(element);
+  const text = codeOf(pre);
+  const element = frameFor(pre, `code-card ${pre.className}`.trim());
   return {
     element,
-    signature: `${element.className} ${language} ${text}`,
+    signature: `${element.outerHTML} ${language} ${text}`,
     async finish() {
       const code = create('code', language && `language-${language}`, text);
       const strip = create('div', 'code-strip', language, create('button', 'code-copy', 'Copy'));
       element.dir = 'ltr';
-      element.append(strip, create('pre', '', code));
+      if (!element.matches('[data-continued]')) element.append(strip);
+      element.append(create('pre', '', code));
       const coloured = language && (await highlightedHtml(text, language));
       if (coloured) code.innerHTML = coloured;
     },
   };
+}
+
+/** A card's code, with the rest of it from the blocks that start at `next`, mounted or not. */
+export function wholeCode(card: Element, content: BlockDocument, next: number): string {
+  const parts = [card.querySelector('code')?.textContent];
+  let part: Element | null = card;
+  while (part?.matches('[data-continues]') && next < content.length) {
+    const block = content.blockAt(next);
+    part = parseInert(block.html()).querySelector('pre');
+    if (part) parts.push(codeOf(part));
+    next = block.to;
+  }
+  return parts.join('\n');
 }

@@ -33,7 +33,9 @@ export function createPictureSource(
 }
 
 function chipFor(description: string, reference: string): HTMLElement {
-  const fileName = reference.startsWith('data:') ? '' : reference.split(/[?#]/)[0]?.split('/').pop();
+  const fileName = reference.startsWith('data:')
+    ? ''
+    : reference.split(/[?#]/)[0]?.split('/').pop();
   return create('span', 'picture-chip', description.trim() || fileName || 'Picture');
 }
 

@@ -17,3 +17,13 @@ export function create<Tag extends keyof HTMLElementTagNameMap>(
   element.append(...children);
   return element;
 }
+
+/** A long code block or table is cut over several blocks, and its frame has to show the cut ends. */
+export function frameFor(element: HTMLElement, className: string): HTMLElement {
+  const frame = create('div', className);
+  for (const cutEnd of ['data-continued', 'data-continues']) {
+    frame.toggleAttribute(cutEnd, element.hasAttribute(cutEnd));
+  }
+  element.replaceWith(frame);
+  return frame;
+}

@@ -23,7 +23,9 @@ const signatures = new WeakMap<Node, string>();
 
 /** A `pre` that holds other markup, such as links, is the author's own and is left alone. */
 const isPlainCode = (pre: HTMLElement): boolean =>
-  pre.childNodes.length === 1 && pre.firstChild?.nodeName === 'CODE' && !pre.querySelector('code *');
+  pre.childNodes.length === 1 &&
+  pre.firstChild?.nodeName === 'CODE' &&
+  !pre.querySelector('code *');
 
 function pieceFor(element: HTMLElement, block: Block, setting: RenderSetting): Piece | null {
   if (element instanceof HTMLImageElement) return picturePiece(element, setting.pictures);

@@ -13,11 +13,12 @@ export const DROPPED_WHOLE = words(`
   iframe noembed noframes noscript script select style svg template textarea title`);
 
 const ATTRIBUTES = words(`
-  align alt aria-hidden aria-label checked class color colspan data-math data-task dir height href
-  id lang name open reversed role rowspan scope span src start style title type valign value width`);
+  align alt aria-hidden aria-label checked class color colspan dir height href id lang name open
+  reversed role rowspan scope span src start style title type valign value width
+  data-continued data-continues data-math data-md data-number data-task`);
 
 /** Formats prefix their classes, so that a note cannot borrow the editor's or the engine's. */
-const FORMAT_CLASS = /^(md|tex|language|math)-/;
+const FORMAT_CLASS = /^(tex$|(md|tex|language|math)-)/;
 
 /** Longhands that take no address and cannot lift an element out of the text. */
 const SAFE_PROPERTY = new RegExp(

@@ -1,4 +1,4 @@
-import { create } from './piece';
+import { frameFor } from './piece';
 
 const TASK_NAME_LENGTH = 120;
 
@@ -13,17 +13,19 @@ function giveDirection(parent: Element): void {
 
 function frameTable(table: HTMLTableElement): void {
   const typeset = /(^|\s)tex-/.test(table.className);
-  const frame = create('div', typeset ? 'table-frame' : 'table-frame table-ruled');
+  const frame = frameFor(table, typeset ? 'table-frame' : 'table-frame table-ruled');
   if (table.dir) frame.dir = table.dir;
   table.removeAttribute('dir');
-  // The frame joins the inert document first, or the table's pictures would start to load.
-  table.replaceWith(frame);
   frame.append(table);
 }
 
 function nameTask(box: HTMLInputElement, tickable: boolean): void {
   let name = '';
-  for (let node = box.nextSibling; node && !/^[OU]L$/.test(node.nodeName); node = node.nextSibling) {
+  for (
+    let node = box.nextSibling;
+    node && !/^[OU]L$/.test(node.nodeName);
+    node = node.nextSibling
+  ) {
     name += node.textContent ?? '';
     if (name.length > TASK_NAME_LENGTH) break;
   }

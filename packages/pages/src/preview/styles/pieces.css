@@ -89,6 +89,31 @@
   text-align: start;
 }
 
+:is(.code-card, .table-frame)[data-continued] {
+  margin-top: 0;
+  border-top: 0;
+  border-top-left-radius: 0;
+  border-top-right-radius: 0;
+}
+
+:is(.code-card, .table-frame)[data-continues] {
+  margin-bottom: 0;
+  border-bottom-left-radius: 0;
+  border-bottom-right-radius: 0;
+}
+
+.code-card[data-continues] {
+  border-bottom: 0;
+}
+
+.code-card[data-continued] > pre {
+  padding-top: 0;
+}
+
+.code-card[data-continues] > pre {
+  padding-bottom: 0;
+}
+
 .preview .task {
   list-style: none;
 }

@@ -41,12 +41,15 @@ export function blocksAfterEdit(
   afford(first);
   const below = [first];
   const end = Math.min(movedBy(span, strip.to), content.length);
-  for (let block = first; block.to < end && afford((block = content.blockAt(block.to))); ) {
+  for (let block = first; block.to < end && afford((block = content.blockAt(block.to)));) {
     below.push(block);
   }
   const above: Block[] = [];
   const start = movedBy(span, strip.from);
-  for (let block = first; block.from > start && afford((block = content.blockAt(block.from - 1))); ) {
+  for (
+    let block = first;
+    block.from > start && afford((block = content.blockAt(block.from - 1)));
+  ) {
     above.push(block);
   }
   return [...above.reverse(), ...below];

@@ -26,7 +26,12 @@ export class Stage {
     const track = create('div', 'preview-track', article);
     const scroller = (this.scroller = create('div', 'preview-scroller', track));
     const strip = (this.strip = new Strip(article, content, host.draw));
-    const viewport = (this.viewport = new Viewport(scroller, new Track(track, strip), strip, content));
+    const viewport = (this.viewport = new Viewport(
+      scroller,
+      new Track(track, strip),
+      strip,
+      content,
+    ));
 
     this.rest = whenAtRest(scroller, () => {
       if (!host.ready()) return false;

@@ -58,6 +58,10 @@ export class Strip {
     return this.blocks[this.lastIndex(({ from }) => from <= position)];
   }
 
+  blockAround(node: Node): Mounted | undefined {
+    return this.blocks.find(({ element }) => element.contains(node));
+  }
+
   indexAtHeight(y: number): number {
     return this.lastIndex((block) => this.topOf(block) <= y);
   }
@@ -158,7 +162,7 @@ export class Strip {
 
   private lastIndex(isReached: (block: Mounted) => boolean): number {
     let low = 0;
-    for (let high = this.blocks.length - 1; low < high; ) {
+    for (let high = this.blocks.length - 1; low < high;) {
       const middle = (low + high + 1) >> 1;
       if (isReached(this.blocks[middle] as Mounted)) low = middle;
       else high = middle - 1;

@@ -121,7 +121,7 @@ export class Viewport {
 
   /** Puts a mounted element `depth` of the way down the pane. */
   showElement(element: Element, depth: number): void {
-    const block = this.strip.blocks.find((each) => each.element.contains(element));
+    const block = this.strip.blockAround(element);
     if (!block) return;
     const y = element.getBoundingClientRect().top - this.strip.article.getBoundingClientRect().top;
     this.show(block.from, depth - (y - this.strip.heightOf(block.from)) / this.size.height);
