@@ -16,3 +16,5 @@ export function createPacer(): () => Promise<void> {
     sliceStart = Date.now();
   };
 }
+
+export type Pace = ReturnType<typeof createPacer>;

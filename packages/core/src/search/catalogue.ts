@@ -1,0 +1,151 @@
+import { type Content, decodeContent } from './content';
+import { ContentCache } from './contentCache';
+import { digest } from './digest';
+import { hasText, INDEX_FOLDER, nameLowerOf, type SearchIndexEntry, stampOf } from './entry';
+import { EntryKeys } from './entryKeys';
+import { extractedName } from './extractedText';
+import type { IndexChange } from './searchIndex';
+import { cutOut, shardName, Shards } from './shards';
+import { Emitter } from '../async/emitter';
+import { createPacer, type Pace } from '../async/pacing';
+import { createSerial } from '../async/serial';
+import type { Item } from '../items/item';
+import type { Library } from '../library/library';
+
+const CHECKED_AT_ONCE = 200;
+
+/** The index's entries and texts, in memory and on disk. Changes to them run one at a time. */
+export class Catalogue {
+  readonly entries = new Map<string, SearchIndexEntry>();
+  /** Items whose entry is absent or out of date. The token tells one such spell from the next. */
+  readonly stale = new Map<string, symbol>();
+  /** Items whose text is still to be extracted. */
+  readonly waiting = new Set<string>();
+  readonly changes = new Emitter<IndexChange>();
+  readonly cache: ContentCache;
+  readonly shards: Shards;
+  readonly topLoaded: Promise<void>;
+
+  private readonly keys: EntryKeys;
+  private readonly inTurn = createSerial();
+  private loading: Promise<void> | undefined;
+
+  constructor(
+    readonly library: Library,
+    memoryBytes: number,
+  ) {
+    this.cache = new ContentCache(memoryBytes, this.entries);
+    this.shards = new Shards(library.storage, this.entries);
+    this.keys = new EntryKeys(library.storage);
+    this.topLoaded = this.keys.readTop().then((entries) => this.takeIn(entries));
+  }
+
+  /** Reads every entry, once, and compares them with the library. */
+  load(): Promise<void> {
+    return (this.loading ??= this.inTurn(async () => {
+      const pace = createPacer();
+      await this.topLoaded;
+      this.takeIn(await this.keys.readRest(pace));
+      await pace();
+      for (const id of this.entries.keys()) if (!this.library.item(id)) this.forget(id);
+      const items = this.library.items();
+      for (let row = 0; row < items.length; row += CHECKED_AT_ONCE) {
+        await pace();
+        for (const item of items.slice(row, row + CHECKED_AT_ONCE)) this.check(item);
+      }
+    }));
+  }
+
+  markStale(id: string): void {
+    this.stale.set(id, Symbol());
+    this.cache.remove(id);
+  }
+
+  forget(id: string): void {
+    this.shards.remove(id);
+    this.cache.remove(id);
+    this.entries.delete(id);
+    this.waiting.delete(id);
+  }
+
+  /** Brings a stale item up to date. `learnt` adds what an extraction found out. */
+  refresh(id: string, pace: Pace, learnt?: Partial<SearchIndexEntry>): Promise<Content | null> {
+    void this.load();
+    return this.inTurn(async () => {
+      const cached = this.cache.contents.get(id);
+      if (cached) return cached;
+      const spell = this.stale.get(id);
+      const item = this.library.item(id);
+      const known = this.entries.get(id);
+      const made =
+        item && (await digest(this.library, item, known && { ...known, ...learnt }, pace));
+      if (this.stale.get(id) === spell) this.stale.delete(id);
+      if (!made || !this.library.item(id)) return null;
+
+      this.forget(id);
+      if (made.content) this.shards.add(id, made.content);
+      this.takeIn([made.entry]);
+      if (this.shards.hasFullShard) await this.shards.write().catch(() => undefined);
+      await pace();
+      return made.content && this.decode(id, made.content, this.entries.has(id));
+    });
+  }
+
+  /** An entry's content, from its shard's bytes. Null when they are damaged. */
+  contentFrom(shard: Uint8Array, { itemId, contentLower }: SearchIndexEntry): Content | null {
+    const bytes = contentLower && cutOut(shard, contentLower);
+    const current = this.entries.get(itemId)?.contentLower?.sum === contentLower?.sum;
+    return bytes && this.decode(itemId, bytes, current);
+  }
+
+  /** False when something could not be written. It is then rebuilt after the next launch. */
+  write(): Promise<boolean> {
+    void this.load();
+    const succeeds = (task: Promise<void>) => task.then(() => true).catch(() => false);
+    return this.inTurn(async () => {
+      const placed = await succeeds(this.shards.write());
+      const listed = await succeeds(this.keys.write(this.library.items(), this.entries));
+      await succeeds(this.sweep());
+      return placed && listed;
+    });
+  }
+
+  private decode(id: string, bytes: Uint8Array, current: boolean): Content {
+    const content = decodeContent(bytes);
+    if (current && !this.stale.has(id)) this.cache.offer(id, content, bytes.length);
+    return content;
+  }
+
+  private takeIn(entries: readonly SearchIndexEntry[]): void {
+    for (const entry of entries) {
+      if (this.entries.has(entry.itemId)) continue;
+      this.entries.set(entry.itemId, entry);
+      if (entry.coverage === 'waiting') this.waiting.add(entry.itemId);
+    }
+    this.changes.emit('summaries');
+  }
+
+  private check(item: Item): void {
+    const entry = this.entries.get(item.id);
+    const current =
+      entry?.stamp === stampOf(item) &&
+      entry.nameLower === nameLowerOf(item) &&
+      hasText(entry) === (entry.contentLower !== null);
+    if (!current) this.markStale(item.id);
+  }
+
+  /** Deletes the files that no entry points to. */
+  private async sweep(): Promise<void> {
+    const { storage } = this.library;
+    const unused = new Set(await storage.list(INDEX_FOLDER));
+    const shards = new Set<number>();
+    this.entries.forEach(({ itemId, contentLower, extracted }) => {
+      if (contentLower) shards.add(contentLower.shard);
+      const item =
+        (extracted !== undefined || this.waiting.has(itemId)) && this.library.item(itemId);
+      if (item) unused.delete(extractedName(item));
+    });
+    for (const shard of shards) unused.delete(shardName(shard));
+    for (const name of unused) await storage.delete(`${INDEX_FOLDER}/${name}`);
+  }
+}

@@ -1,0 +1,90 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+
+import type { Catalogue } from './catalogue';
+import { checksum } from './checksum';
+import { joinBytes } from './content';
+import { type SearchIndexEntry, stampOf } from './entry';
+import { extractedPath } from './extractedText';
+import { PAGE_BREAK, type PageSource, readerFor, type ReaderName } from './readers';
+import { createPacer } from '../async/pacing';
+import type { Item } from '../items/item';
+import { LIMITS } from '../limits';
+
+const MOST_ATTEMPTS = 3;
+/** For one step, so that a long book that makes progress is never cut off. */
+const STALL_MS = 45_000;
+
+type Outcome = Pick<SearchIndexEntry, 'coverage'> & { readonly text?: Uint8Array };
+
+function unlessStalled<Result>(step: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Extraction stalled')), STALL_MS);
+    step.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}
+
+async function readPages(source: PageSource, item: Item, reader: ReaderName): Promise<Outcome> {
+  const opening = await unlessStalled(source.open(item, reader));
+  if (opening !== 'opened') return { coverage: opening };
+
+  const batches: Uint8Array[] = [];
+  let blank = true;
+  let size = 0;
+  while (size <= LIMITS.indexedBytes) {
+    const pages = await unlessStalled(source.nextPages());
+    if (pages.length === 0) break;
+    const text = pages.map((page) => page.replaceAll(PAGE_BREAK, ' ') + PAGE_BREAK).join('');
+    const bytes = utf8fromStringLoose(text);
+    batches.push(bytes);
+    blank &&= text.trim() === '';
+    size += bytes.length;
+  }
+  if (blank) return { coverage: 'noText' };
+  return {
+    coverage: size > LIMITS.indexedBytes ? 'start' : 'whole',
+    text: joinBytes(batches).slice(0, LIMITS.indexedBytes),
+  };
+}
+
+/** Small files first, and a file that has failed after all the others. */
+function nextInLine({ library, entries, waiting }: Catalogue): Item | undefined {
+  const attemptsOf = ({ id }: Item): number => entries.get(id)?.attempts ?? 0;
+  return [...waiting]
+    .flatMap((id) => library.item(id) ?? [])
+    .sort((a, b) => attemptsOf(a) - attemptsOf(b) || a.sizeBytes - b.sizeBytes)[0];
+}
+
+export async function extractNext(catalogue: Catalogue, source: PageSource): Promise<boolean> {
+  await catalogue.load();
+  const item = nextInLine(catalogue);
+  const reader = item && readerFor(item);
+  if (!item || !reader) return true;
+
+  /** The stamp makes sure that what was learnt of this content is not said of a restored file. */
+  const record = async (learnt: Partial<SearchIndexEntry>): Promise<boolean> => {
+    await catalogue.refresh(item.id, createPacer(), { ...learnt, stamp: stampOf(item) });
+    return catalogue.write();
+  };
+  const conclude = async ({ coverage, text }: Outcome): Promise<void> => {
+    if (text) await catalogue.library.storage.writeFile(extractedPath(item), text);
+    await record({ coverage, extracted: text && checksum(text) });
+  };
+
+  const attempts = catalogue.entries.get(item.id)?.attempts ?? 0;
+  /** A full disk is not the file's fault. It is tried again after the next launch. */
+  const postpone = async (): Promise<void> => {
+    await record({ attempts });
+    catalogue.waiting.delete(item.id);
+  };
+
+  let outcome: Outcome | null | undefined;
+  if (attempts >= MOST_ATTEMPTS) outcome = { coverage: 'unreadable' };
+  // The attempt is on disk before it starts, because a file may take the whole app down.
+  else if (await record({ attempts: attempts + 1 })) {
+    outcome = await readPages(source, item, reader).catch(() => null);
+  } else await postpone();
+
+  if (outcome) await conclude(outcome).catch(postpone);
+  catalogue.changes.emit('results');
+  return outcome !== null;
+}

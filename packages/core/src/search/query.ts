@@ -1,0 +1,131 @@
+import type { Catalogue } from './catalogue';
+import { type Content, occurrences } from './content';
+import { hasText, nameLowerOf, type SearchIndexEntry } from './entry';
+import type { Hit, Results, SearchOptions } from './searchIndex';
+import { createPacer } from '../async/pacing';
+import { fileTypeOf } from '../items/fileTypes';
+import type { Item } from '../items/item';
+
+/** Work between two looks at the clock, counted in characters scanned. */
+const WORK_PER_STEP = 1024 * 1024;
+const ITEM_WORK = 512;
+const MATCH_WORK = 32;
+const FIRST_PROGRESS_MS = 60;
+const NEXT_PROGRESS_MS = 400;
+
+const byRank = (a: Hit, b: Hit): number =>
+  Number(b.item.pinned) - Number(a.item.pinned) ||
+  Number(b.inName) - Number(a.inName) ||
+  b.count - a.count ||
+  b.item.updatedAt - a.item.updatedAt;
+
+/** One search: over the texts in memory, then the shards, then whatever is not indexed yet. */
+export class Query {
+  private readonly hits = new Map<string, Hit>();
+  private readonly onDisk = new Map<number, { item: Item; entry: SearchIndexEntry }[]>();
+  private readonly unindexed: Item[] = [];
+  private readonly pace = createPacer();
+  private unsearched = 0;
+  private progressDue = Date.now() + FIRST_PROGRESS_MS;
+
+  constructor(
+    private readonly catalogue: Catalogue,
+    private readonly needle: string,
+    private readonly options: SearchOptions,
+  ) {}
+
+  /** True when the search had to index something. */
+  get mended(): boolean {
+    return this.unindexed.length > 0;
+  }
+
+  async run(): Promise<Results> {
+    if (this.needle) {
+      await this.catalogue.load();
+      await this.scanMemory();
+      await this.scanShards();
+      await this.scanUnindexed();
+    }
+    return this.results();
+  }
+
+  private async scanMemory(): Promise<void> {
+    const { needle } = this;
+    const { library, entries, stale, cache } = this.catalogue;
+    const { filter = 'all' } = this.options;
+    const all = library.items();
+    const items = filter === 'all' ? all : all.filter((item) => fileTypeOf(item).filter === filter);
+    this.unsearched = items.length;
+    let work = 0;
+    for (const item of items) {
+      const content = cache.contents.get(item.id);
+      const entry = content || !stale.has(item.id) ? entries.get(item.id) : undefined;
+      if ((entry?.nameLower ?? nameLowerOf(item)).includes(needle)) {
+        this.hits.set(item.id, { item, inName: true, count: 0, first: null });
+      }
+      if (content) work += content.text.length + this.scan(item, content) * MATCH_WORK;
+      else this.leaveForLater(item, entry);
+      if ((work += ITEM_WORK) < WORK_PER_STEP) continue;
+      work = 0;
+      if (!(await this.step())) return;
+    }
+  }
+
+  private leaveForLater(item: Item, entry: SearchIndexEntry | undefined): void {
+    const shard = entry?.contentLower?.shard;
+    if (entry && !hasText(entry)) this.unsearched--;
+    else if (!entry || shard === undefined) this.unindexed.push(item);
+    else if (this.onDisk.has(shard)) this.onDisk.get(shard)?.push({ item, entry });
+    else this.onDisk.set(shard, [{ item, entry }]);
+  }
+
+  private async scanShards(): Promise<void> {
+    for (const [shard, members] of this.onDisk) {
+      if (!(await this.step())) return;
+      const bytes = await this.catalogue.shards.read(shard);
+      for (const { item, entry } of members) {
+        const content = this.catalogue.contentFrom(bytes, entry);
+        if (content) this.scan(item, content);
+        else this.unindexed.push(item);
+        await this.pace();
+      }
+    }
+  }
+
+  private async scanUnindexed(): Promise<void> {
+    for (const item of this.unindexed) {
+      if (!(await this.step())) return;
+      this.scan(item, await this.catalogue.refresh(item.id, this.pace));
+    }
+  }
+
+  private scan(item: Item, content: Content | null): number {
+    this.unsearched--;
+    const found = content && occurrences(content, this.needle);
+    if (!found) return 0;
+    const { count, first } = found;
+    this.hits.set(item.id, { item, inName: this.hits.has(item.id), count, first });
+    return count;
+  }
+
+  /** False once the search is no longer wanted. */
+  private async step(): Promise<boolean> {
+    await this.pace();
+    const { signal, onProgress } = this.options;
+    if (signal?.aborted) return false;
+    if (onProgress && Date.now() >= this.progressDue) {
+      onProgress(this.results());
+      this.progressDue = Date.now() + (this.hits.size > 0 ? NEXT_PROGRESS_MS : FIRST_PROGRESS_MS);
+    }
+    return true;
+  }
+
+  private results(): Results {
+    const hits = [...this.hits.values()].sort(byRank);
+    return {
+      names: hits.filter(({ inName }) => inName),
+      contents: hits.filter(({ count }) => count > 0),
+      unsearched: this.unsearched,
+    };
+  }
+}
