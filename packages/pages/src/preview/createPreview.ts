@@ -7,7 +7,6 @@ import { FORMATS } from './formats';
 import type { Preview, PreviewOptions } from './preview';
 import { printableHtml } from './print';
 import { wholeCode } from './render/code';
-import { themeColours } from './render/diagrams';
 import { createPictureSource } from './render/pictures';
 import { create } from './render/piece';
 import { renderBlock, type RenderSetting } from './render/renderBlock';
@@ -40,7 +39,7 @@ export function createPreview(options: PreviewOptions): Preview {
   const setting: RenderSetting = {
     pictures: createPictureSource((reference) => app.ask('linkedPicture', reference)),
     tickable: onTick !== null,
-    colours: themeColours,
+    themed: true,
     mayDraw: (figure) => stage.rest.reached().then(() => figure.isConnected),
   };
 

@@ -41,7 +41,7 @@ export async function printableHtml(
   const setting: RenderSetting = {
     pictures,
     tickable: false,
-    colours: () => null,
+    themed: false,
     mayDraw: () => Promise.resolve(true),
   };
   const pace = createPacer();

@@ -2,34 +2,40 @@ import { createSerial } from '@foxleaf/core/async/serial';
 
 import { create, type Piece } from './piece';
 import { RecentCache } from './recentCache';
+import { sanitiseDrawing } from './sanitise';
 import { loadPart } from '../../bridge/connect';
 import type * as MermaidPart from '../../parts/mermaid';
 
 export interface DiagramSetting {
-  /** Null for black on white. */
-  colours(): MermaidPart.DiagramColours | null;
+  /** In the page's colours, or else black on white. */
+  readonly themed: boolean;
   /** Waits for a good moment to draw, and says whether the figure is still wanted. */
   mayDraw(figure: HTMLElement): Promise<boolean>;
 }
 
 const CACHED_CHARACTERS = 2_000_000;
+const DRAWN_FONT_SIZE = 16;
+const SMALLEST_SCALE = 0.45;
 
 const drawings = new RecentCache<string>(CACHED_CHARACTERS, (svg) => svg.length);
 const inTurn = createSerial();
 
-/** The page's colours as they are now. Mermaid cannot read CSS variables. */
-export function themeColours(): MermaidPart.DiagramColours {
-  const root = document.documentElement;
-  const read = (name: string): string => getComputedStyle(root).getPropertyValue(name).trim();
-  return {
-    dark: root.dataset.theme === 'dark',
-    ground: read('--card'),
-    ink: read('--ink'),
-    line: read('--soft-ink'),
-    accent: read('--accent'),
-    fills: [read('--markdown-tint'), read('--latex-tint'), read('--well')],
-    note: read('--text-tint'),
-  };
+const pageColour: MermaidPart.ColourOf = (name) =>
+  getComputedStyle(document.documentElement).getPropertyValue(`--${name}`).trim();
+
+/** It follows the font size, and shrinks to fit only while it stays legible. Then it scrolls. */
+async function drawingOf(source: string, themed: boolean): Promise<string> {
+  const { drawDiagram } = await loadPart<typeof MermaidPart>('mermaid');
+  const { svg, width } = await drawDiagram(source, themed ? pageColour : null);
+  const drawing = sanitiseDrawing(svg);
+  const ems = width / DRAWN_FONT_SIZE;
+  Object.assign(drawing.style, {
+    width: `${ems}em`,
+    minWidth: `${ems * SMALLEST_SCALE}em`,
+    maxWidth: '100%',
+  });
+  if (!drawing.hasAttribute('aria-labelledby')) drawing.setAttribute('aria-label', 'Diagram');
+  return drawing.outerHTML;
 }
 
 function problemOf(error: unknown): HTMLElement {
@@ -39,15 +45,14 @@ function problemOf(error: unknown): HTMLElement {
 
 export function diagramPiece(pre: HTMLElement, setting: DiagramSetting): Piece {
   const source = pre.textContent;
-  const colours = setting.colours();
-  const signature = `diagram ${colours?.ink} ${source}`;
+  const theme = setting.themed && document.documentElement.dataset.theme;
+  const signature = `diagram ${theme} ${source}`;
   const element = create('div', 'diagram');
   pre.replaceWith(element);
 
   async function draw(): Promise<void> {
     if (!(await setting.mayDraw(element))) return;
-    const { drawDiagram } = await loadPart<typeof MermaidPart>('mermaid');
-    element.innerHTML = drawings.set(signature, await drawDiagram(source, colours));
+    element.innerHTML = drawings.set(signature, await drawingOf(source, setting.themed));
   }
 
   return {

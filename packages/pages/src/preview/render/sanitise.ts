@@ -71,3 +71,27 @@ export function sanitise(html: string): HTMLElement {
   root.querySelectorAll<HTMLElement>('[class], [style], input').forEach(narrow);
   return root;
 }
+
+/** A `url()` that is not a plain reference within the drawing, or an escape that could hide one. */
+const MAY_LOAD = /url\((?!["']?#)|image-set|\\/i;
+
+/** For an SVG that a library drew from a note's text. */
+export function sanitiseDrawing(svg: string): SVGElement {
+  const root = parseInert(svg);
+  createPurifier(window).sanitize(root, {
+    USE_PROFILES: { svg: true, svgFilters: true },
+    ADD_TAGS: ['div'],
+    ADD_ATTR: ['role', 'dominant-baseline'],
+    FORBID_TAGS: ['style', 'image', 'feimage'],
+    FORBID_ATTR: ['class', 'xlink:href'],
+    ALLOW_DATA_ATTR: false,
+    IN_PLACE: true,
+  });
+  for (const element of root.querySelectorAll('*')) {
+    for (const { name, value } of [...element.attributes]) {
+      const leadsOut = name === 'href' && element.localName !== 'a' && !value.startsWith('#');
+      if (leadsOut || MAY_LOAD.test(value)) element.removeAttribute(name);
+    }
+  }
+  return root.firstElementChild as SVGElement;
+}

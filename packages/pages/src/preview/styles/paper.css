@@ -1,7 +1,7 @@
 /* The exported page. It carries the screen's styles, and these turn them black on white. */
 
 @page {
-  margin: 20mm 18mm;
+  margin: 20mm;
 }
 
 html.paper,

@@ -235,6 +235,7 @@
   border: 1px solid var(--line);
   border-radius: 12px;
   font: 0.8em / 1.5 var(--font-mono);
+  font-variant-ligatures: none;
   text-align: left;
   white-space: pre-wrap;
 }
