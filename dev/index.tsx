@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@foxleaf/mobile/src/App';
 import type { DeviceParts } from '@foxleaf/mobile/src/device/parts';
 
+import { addSamples } from './samples/addSamples';
 import { exportPdf } from './standIns/exportPdf';
 import { addressOf, handOff } from './standIns/handOff';
 import { PdfView } from './standIns/PdfView';
@@ -22,4 +23,9 @@ const browser: DeviceParts = {
   addressOf,
 };
 
-registerRootComponent(() => <App device={browser} />);
+async function start(): Promise<void> {
+  if (new URLSearchParams(location.search).has('samples')) await addSamples(browser);
+  registerRootComponent(() => <App device={browser} />);
+}
+
+void start();

@@ -6,6 +6,9 @@ import { type Item, shownNameOf } from '@foxleaf/core/items/item';
 import { Zoomable } from './Zoomable';
 import { services } from '../../stores/services';
 
+/** Android decodes a large photo at twice the view's size: enough to zoom, yet bounded. */
+const DECODED_SIZE = { resizeMethod: 'resize', resizeMultiplier: 2 } as const;
+
 interface Props {
   readonly item: Item;
   /** The file is damaged, or of a format that this device cannot draw. */
@@ -29,9 +32,7 @@ export function Picture({ item, onError }: Props): ReactElement {
           aria-label={shownNameOf(item)}
           source={{ uri }}
           resizeMode="contain"
-          // Android decodes a large photo at this multiple of the view: enough to zoom, yet bounded.
-          resizeMethod="resize"
-          resizeMultiplier={2}
+          {...DECODED_SIZE}
           onError={onError}
           style={styles.picture}
         />

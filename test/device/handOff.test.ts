@@ -1,0 +1,34 @@
+import './phone/install';
+import { CACHE, disk, IOS } from './phone/disk';
+import { system } from './phone/otherApps';
+import { exportPdf } from '../../apps/mobile/src/device/exportPdf';
+import { handOff } from '../../apps/mobile/src/device/handOff';
+import { storage } from '../../apps/mobile/src/device/storage';
+
+const name = 'Tür [2] 100% #1.pdf';
+const path = `scratch/1/${name}`;
+const mimeType = 'application/pdf';
+const bytes = Buffer.from('%PDF <p>Hi</p>');
+
+test('Open with… sends a view intent on Android, and the share sheet on iOS', async () => {
+  await storage.writeFile(path, bytes);
+  expect(await handOff.openWith(path, mimeType)).toBe('opened');
+  const way = IOS ? 'share sheet' : 'view intent';
+  expect(system.received).toEqual([{ way, name, mimeType, bytes }]);
+});
+
+test('only Android can tell that no app opens the file', async () => {
+  await storage.writeFile(path, bytes);
+  system.hasViewer = false;
+  expect(await handOff.openWith(path, mimeType)).toBe(IOS ? 'opened' : 'no-app');
+});
+
+test('another failure is not taken for a missing app', async () => {
+  await expect(handOff.openWith(path, mimeType)).rejects.toThrow('No such file');
+});
+
+test('an exported PDF is offered under its own name, and leaves nothing in the cache', async () => {
+  await exportPdf('<p>Hi</p>', path);
+  expect(system.received).toEqual([{ way: 'share sheet', name, mimeType, bytes }]);
+  expect(disk.children(CACHE)).toEqual([]);
+});
