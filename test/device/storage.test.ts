@@ -6,7 +6,7 @@ import { disk, DOCUMENTS, IOS } from './phone/disk';
 import { system } from './phone/otherApps';
 import { keepOutOfCloudBackups } from '../../apps/mobile/src/device/sandbox';
 import { storage } from '../../apps/mobile/src/device/storage';
-import { addNote, itemLike, launch, save, textOf } from '../support/library';
+import { addFile, addNote, itemLike, launch, save, textOf } from '../support/library';
 import { MemoryStorage } from '../support/memoryStorage';
 import { describeStorage } from '../support/storageContract';
 
@@ -34,6 +34,17 @@ test('a save on a full disk says so, and keeps the old text', async () => {
 
   await expect(save(library, id, 'new '.repeat(1000))).rejects.toThrow('Not enough space');
   expect(await textOf(library, id)).toBe('old text');
+  await library.flush();
+});
+
+test.each([
+  ['Windows-1252', Buffer.of(0x74, 0x68, 0xe9), 'thé'],
+  ['UTF-16', Buffer.from('\ufeffTür 🦊', 'utf16le'), 'Tür 🦊'],
+  ['Shift JIS', Buffer.from('82b182f182c982bf82cd814190a28a458142', 'hex'), 'こんにちは、世界。'],
+])("%s text is read with the phone's TextDecoder", async (_, bytes, text) => {
+  const library = await launch(storage);
+  const { id } = await addFile(library, 'old.txt', bytes);
+  expect(await textOf(library, id)).toBe(text);
   await library.flush();
 });
 

@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Hermes has no Buffer. On seeing one, @exodus/bytes would take Expo's TextDecoder for Node's.
+const nodeBuffer = Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('../../apps/mobile/src/device/textDecoder');
+globalThis.Buffer = nodeBuffer;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

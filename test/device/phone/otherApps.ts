@@ -53,9 +53,15 @@ export const ExpoPrint = {
   },
 };
 
+function noNetwork() {
+  throw new Error('Foxleaf fetches nothing');
+}
+
 /** It takes paths as they are, and decodes none. */
 export const ReactNativeBlobUtil = {
   getConstants: () => ({ CacheDir: CACHE }),
+  fetchBlob: noNetwork,
+  fetchBlobForm: noNetwork,
   addListener() {},
   removeListeners() {},
   cp(from, to, done) {
