@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
 
-import { useMotionStore } from '../stores/motionStore';
 import { useSettingsStore } from '../stores/settingsStore';
+import { useSystemStore } from '../stores/systemStore';
 import { type Palette, palettes } from '../theme/colors';
 
 interface Theme {
@@ -12,10 +11,9 @@ interface Theme {
 }
 
 export function useTheme(): Theme {
-  const system = useColorScheme();
   const choice = useSettingsStore(({ settings }) => settings.theme);
-  const reduceMotion = useMotionStore(({ reduced }) => reduced);
-  const dark = (choice === 'system' ? system : choice) === 'dark';
+  const reduceMotion = useSystemStore((system) => system.reduceMotion);
+  const dark = useSystemStore((system) => (choice === 'system' ? system.dark : choice === 'dark'));
   return useMemo(
     () => ({ colors: dark ? palettes.dark : palettes.light, dark, reduceMotion }),
     [dark, reduceMotion],

@@ -1,32 +1,46 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
 
 import type { Item } from '@foxleaf/core/items/item';
 
-import type { ItemParams, StackRoutes } from './routes';
+import type { ItemParams, StackRoutes, TabRoutes } from './routes';
 
-type PlainScreen = Exclude<keyof StackRoutes, 'Home' | 'Editor' | 'Viewer'>;
+type PlainScreen = 'Import' | 'Backup' | 'Restore' | 'About';
 
 export const stackRef = createNavigationContainerRef<StackRoutes>();
+export const tabsRef = createNavigationContainerRef<TabRoutes>();
+
+function closeAllScreens(): void {
+  if (stackRef.canGoBack()) stackRef.dispatch(StackActions.popToTop());
+}
+
+/** A screen takes the place of the one that is open, so routes never pile up and Back leads home. */
+function show(name: keyof StackRoutes, params?: ItemParams): void {
+  if (stackRef.getCurrentRoute()?.name !== name) closeAllScreens();
+  stackRef.dispatch(CommonActions.navigate(name, params));
+}
 
 /** A note opens in the Editor, and an imported file in the Viewer. */
 export function openItem(item: Item, where: Omit<ItemParams, 'itemId'> = {}): void {
-  stackRef.navigate(item.kind === 'imported' ? 'Viewer' : 'Editor', { ...where, itemId: item.id });
+  show(item.kind === 'imported' ? 'Viewer' : 'Editor', { ...where, itemId: item.id });
 }
 
-/** Swaps the Viewer for the Editor, so that Back still leads to the list. */
 export function editItem(item: Item): void {
-  stackRef.dispatch(StackActions.replace('Editor', { itemId: item.id }));
+  show('Editor', { itemId: item.id });
 }
 
 export function openScreen(name: PlainScreen): void {
-  stackRef.navigate(name);
+  show(name);
 }
 
 export function closeScreen(): void {
   if (stackRef.canGoBack()) stackRef.goBack();
 }
 
-/** Closes every screen and turns to the Library tab. */
 export function showLibrary(): void {
-  stackRef.dispatch(StackActions.popTo('Home'));
+  closeAllScreens();
+  tabsRef.navigate('Library');
 }

@@ -1,0 +1,62 @@
+import { type Item, shownNameOf } from '@foxleaf/core/items/item';
+
+import { openWith, shareItem } from './handOff';
+import { savedItem } from './savedItem';
+import { askText, confirm, type MenuAction, showDetails, showMenu } from '../stores/dialogStore';
+import { services } from '../stores/services';
+import { attempt, toast } from '../stores/toastStore';
+
+function togglePin({ id, pinned }: Item): Promise<void> {
+  return attempt(() => services().library.setPinned(id, !pinned), "Couldn't change the pin");
+}
+
+async function rename({ id, name }: Item): Promise<void> {
+  const { library } = services();
+  const typed = await askText({
+    title: 'Rename',
+    label: 'Name',
+    initial: name,
+    verb: 'Rename',
+    problem: (answer) => library.nameProblem(id, answer),
+  });
+  if (typed !== null) await attempt(() => library.rename(id, typed), "Couldn't rename this file");
+}
+
+function duplicate({ id }: Item): Promise<void> {
+  return attempt(async () => {
+    await savedItem(id);
+    await services().library.duplicate(id);
+    toast('Copy added to your library', 'success');
+  }, "Couldn't duplicate this file");
+}
+
+async function remove(item: Item): Promise<void> {
+  const sure = await confirm({
+    title: item.kind === 'imported' ? 'Delete this file?' : 'Delete this note?',
+    message: `“${shownNameOf(item)}” will be removed from Foxleaf. This can't be undone.`,
+    verb: 'Delete',
+    destructive: true,
+  });
+  if (sure) await attempt(() => services().library.delete(item.id), "Couldn't delete this file");
+}
+
+/** The one menu behind a long-press, a right-click, the screen reader's action and "More". */
+export function showItemMenu(item: Item, extraActions: readonly MenuAction[] = []): void {
+  showMenu({
+    title: shownNameOf(item),
+    actions: [
+      ...extraActions,
+      {
+        label: item.pinned ? 'Unpin' : 'Pin',
+        icon: item.pinned ? 'unpin' : 'pin',
+        run: () => togglePin(item),
+      },
+      { label: 'Rename', icon: 'edit', run: () => rename(item) },
+      { label: 'Duplicate', icon: 'duplicate', run: () => duplicate(item) },
+      { label: 'Open with…', icon: 'openWith', run: () => openWith(item) },
+      { label: 'Share', icon: 'share', run: () => shareItem(item) },
+      { label: 'Details', icon: 'info', run: () => showDetails(item.id) },
+      { label: 'Delete', icon: 'delete', danger: true, run: () => remove(item) },
+    ],
+  });
+}

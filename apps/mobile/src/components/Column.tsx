@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { space } from '../theme/metrics';
+
+/** A screen's scrolling content, with side margins and a width that stays readable. */
+export function Column({ children }: { readonly children: ReactNode }): ReactElement {
+  return <ScrollView contentContainerStyle={styles.column}>{children}</ScrollView>;
+}
+
+const styles = StyleSheet.create({
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 680,
+    paddingHorizontal: space.md,
+    paddingBottom: space.lg,
+  },
+});

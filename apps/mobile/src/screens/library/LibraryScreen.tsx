@@ -1,0 +1,101 @@
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { fileTypeOf } from '@foxleaf/core/items/fileTypes';
+
+import { AddButton } from './AddButton';
+import { Timeline } from './Timeline';
+import { addNote, importFiles } from '../../actions/addItems';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FilterChips, type FilterChoice } from '../../components/FilterChips';
+import { Screen } from '../../components/Screen';
+import { TabTitle } from '../../components/TabTitle';
+import { useLibraryStore } from '../../stores/libraryStore';
+import { services } from '../../stores/services';
+import { space } from '../../theme/metrics';
+
+const NONE_OF_KIND = {
+  notes: 'No notes yet',
+  pdfs: 'No PDFs yet',
+  code: 'No code yet',
+  other: 'No other files yet',
+};
+
+export function LibraryScreen(): ReactElement {
+  const empty = useLibraryStore(({ items }) => items.length === 0);
+  return (
+    <Screen>
+      <TabTitle>Library</TabTitle>
+      <View style={styles.content}>
+        {empty ? <Welcome /> : <Shelf />}
+        <AddButton />
+      </View>
+    </Screen>
+  );
+}
+
+function Welcome(): ReactElement {
+  return (
+    <EmptyState
+      mood="welcoming"
+      title="A cosy place for your words"
+      text="Write in Markdown, text or LaTeX, or bring in any file. It all stays on this device."
+    >
+      <Button label="Create your first note" icon="edit" onPress={() => addNote('markdown')} />
+      <Button
+        label="Import a file"
+        icon="import"
+        variant="secondary"
+        onPress={importFiles}
+        style={styles.clearOfAdd}
+      />
+    </EmptyState>
+  );
+}
+
+function Shelf(): ReactElement {
+  const items = useLibraryStore((library) => library.items);
+  const [filter, setFilter] = useState<FilterChoice>('all');
+  const shown = useMemo(
+    () => (filter === 'all' ? items : items.filter((item) => fileTypeOf(item).filter === filter)),
+    [filter, items],
+  );
+
+  // A filter that hid something just added would make it seem lost.
+  useEffect(
+    () =>
+      services().library.subscribe((event) => {
+        if (event.type !== 'added') return;
+        if (event.items.some((item) => fileTypeOf(item).filter !== filter)) setFilter('all');
+      }),
+    [filter],
+  );
+
+  return (
+    <>
+      <FilterChips value={filter} onChange={setFilter} />
+      {filter !== 'all' && shown.length === 0 ? (
+        <EmptyState
+          mood="sniffing"
+          title={NONE_OF_KIND[filter]}
+          text="Tap + to write a note or bring in a file."
+        >
+          <Button
+            label="Show everything"
+            variant="secondary"
+            onPress={() => setFilter('all')}
+            style={styles.clearOfAdd}
+          />
+        </EmptyState>
+      ) : (
+        <Timeline key={filter} items={shown} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  clearOfAdd: { marginBottom: space.xxl + space.md },
+});

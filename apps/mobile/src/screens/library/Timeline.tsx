@@ -1,0 +1,78 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type FlatList, StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import type { Item } from '@foxleaf/core/items/item';
+import { dayLabel } from '@foxleaf/core/text/dates';
+
+import { TimelineRow } from './TimelineRow';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useTheme } from '../../hooks/useTheme';
+import { useDialogStore } from '../../stores/dialogStore';
+import { usePlaceStore } from '../../stores/placeStore';
+import { useSystemStore } from '../../stores/systemStore';
+
+const GLIDE = LinearTransition.duration(280);
+const GLIDE_WINDOW_MS = 1000;
+
+/** Cards glide for what an item's menu does to them, and not as the list loads or scrolls. */
+function useGliding(): boolean {
+  const { reduceMotion } = useTheme();
+  const wide = useIsWide();
+  const inSight = usePlaceStore(
+    ({ tab, screen }) => tab === 'Library' && (wide || screen === 'Home'),
+  );
+  const asking = useDialogStore(({ visible }) => visible) && inSight;
+  const [gliding, setGliding] = useState(false);
+  if (asking && !gliding) setGliding(true);
+  if (!inSight && gliding) setGliding(false);
+
+  useEffect(() => {
+    if (asking || !gliding) return;
+    const timer = setTimeout(() => setGliding(false), GLIDE_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, [asking, gliding]);
+
+  return gliding && !reduceMotion;
+}
+
+/**
+ * A row works out its own heading from the row before, so nothing here passes over every item.
+ * FlatList, unlike a recycling list, keeps its views in reading order and lets them glide.
+ */
+export function Timeline({ items }: { readonly items: readonly Item[] }): ReactElement {
+  const list = useRef<FlatList<Item>>(null);
+  const today = useSystemStore((system) => system.today);
+  const gliding = useGliding();
+  useScrollToTop(list);
+
+  const groupOf = (item: Item | undefined): string | undefined =>
+    item && (item.pinned ? 'Pinned' : dayLabel(item.updatedAt, today));
+
+  return (
+    <Animated.FlatList
+      ref={list}
+      data={items}
+      extraData={today}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => {
+        const group = groupOf(item);
+        return (
+          <TimelineRow
+            item={item}
+            heading={group === groupOf(items[index - 1]) ? undefined : group}
+          />
+        );
+      }}
+      itemLayoutAnimation={gliding ? GLIDE : undefined}
+      windowSize={9}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last card can scroll clear of the floating button.
+  content: { paddingBottom: 80 },
+});
