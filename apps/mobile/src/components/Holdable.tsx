@@ -37,7 +37,7 @@ export function Holdable({
     .onStart(unlessCovered(onHold));
 
   return (
-    <GestureDetector gesture={hold} touchAction="pan-y" enableContextMenu>
+    <GestureDetector gesture={hold} touchAction="pan-y">
       <View collapsable={false}>
         <Tappable
           aria-label={label}
