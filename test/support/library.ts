@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fileNameOf } from '@foxleaf/core/items/item';
 import { openLibrary } from '@foxleaf/core/library/openLibrary';
+import { DEFAULT_SETTINGS } from '@foxleaf/core/settings/settings';
 
 import { MemoryStorage } from './memoryStorage';
 
@@ -58,4 +59,17 @@ export async function stage(library, fields, content) {
   const path = library.scratchPath();
   await library.storage.writeFile(path, content);
   return { item: itemLike(fields), path };
+}
+
+/** A stored library of that many empty notes. */
+export function storageHolding(count) {
+  const storage = new MemoryStorage();
+  const items = Array.from({ length: count }, (_, n) =>
+    itemLike({ name: `Note ${n}`, storagePath: `library/1/note-${n}.md`, updatedAt: count - n }),
+  );
+  const json = JSON.stringify({ version: 1, generation: 1, settings: DEFAULT_SETTINGS, items });
+  for (const { storagePath } of items) storage.put(storagePath, new Uint8Array());
+  storage.put('library/1/items.json', new Uint8Array(Buffer.from(json)));
+  storage.values.set('items', json);
+  return storage;
 }

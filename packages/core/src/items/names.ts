@@ -16,7 +16,7 @@ const FILE_NAME_BYTES = 255;
 
 /** Equal for two names that clash: letter case and Unicode form make no difference. */
 export function foldName(name: string): string {
-  return name.toLowerCase().normalize('NFC');
+  return name.toLowerCase().normalize('NFC').replace(/ς/g, 'σ');
 }
 
 export const nameKey = (file: FileName): string => foldName(fileNameOf(file));

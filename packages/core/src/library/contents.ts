@@ -67,8 +67,11 @@ export function contentCalls(
 
   // The file goes first and the mark is optional, so that deleting works on a full disk.
   async function remove(before: Item): Promise<void> {
-    const mark = await markChange(storage, shelf.generation, before).catch(() => null);
+    const { generation } = shelf;
+    const tryToMark = () => markChange(storage, generation, before).catch(() => null);
+    let mark = await tryToMark();
     await snapshots.deleteFile(before.storagePath);
+    mark ??= await tryToMark();
     const item = shelf.latest(before);
     if (!item) return;
     shelf.list.remove(item.id);

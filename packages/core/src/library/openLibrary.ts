@@ -36,7 +36,7 @@ export async function openLibrary({ storage, newId }: LibraryParts): Promise<Lib
   const tidyTimer = setTimeout(() => void tidyOnce(), TIDY_AFTER_MS);
   function tidyOnce(): Promise<void> {
     clearTimeout(tidyTimer);
-    return (tidied ??= tidy(shelf, writer, arrivals).catch(() => (tidied = undefined)));
+    return (tidied ??= tidy(shelf, writer, snapshots, arrivals).catch(() => (tidied = undefined)));
   }
 
   return {

@@ -5,6 +5,7 @@ import { COPY_NAME, folderOf, LIBRARY_FOLDER, pathIn, SCRATCH_FOLDER } from './p
 import { writeRecord } from './records';
 import { readCopy, recoverFiles, unlisted } from './recovery';
 import type { Shelf } from './shelf';
+import type { Snapshots } from './snapshots';
 
 /** What iOS's own atomic write leaves beside its target when the app dies. */
 const SYSTEM_TEMPORARY = /^\.dat|\.sb-/;
@@ -16,9 +17,13 @@ async function removeOldScratch(shelf: Shelf): Promise<void> {
   }
 }
 
-async function removeOtherGenerations({ storage, generation }: Shelf): Promise<void> {
+async function removeOtherGenerations(
+  { storage, generation }: Shelf,
+  snapshots: Snapshots,
+): Promise<void> {
   for (const other of (await storage.list(LIBRARY_FOLDER)).map(Number)) {
-    if (other === generation || !Number.isSafeInteger(other)) continue;
+    if (other < generation) await snapshots.retire(folderOf(other));
+    if (!(other > generation)) continue;
     // Without its copy of the list, a half-removed folder cannot be taken for the library.
     await storage.delete(pathIn(other, COPY_NAME));
     await storage.delete(folderOf(other));
@@ -57,11 +62,12 @@ async function isCopyStale({ storage, generation, settings, list }: Shelf): Prom
 export async function tidy(
   shelf: Shelf,
   writer: ListWriter,
+  snapshots: Snapshots,
   arrivals: readonly Mark[],
 ): Promise<void> {
   await removeOldScratch(shelf);
   await writer.commit(async (batch) => {
-    await removeOtherGenerations(shelf);
+    await removeOtherGenerations(shelf, snapshots);
     await settleUnlisted(shelf, arrivals, batch);
     if (await isCopyStale(shelf)) writer.writeLater();
   });

@@ -61,12 +61,10 @@ export function createDrafts(library: Library): Drafts {
     let revision = 0;
     let closed: Promise<void> | undefined;
 
-    // The editor counts until its save is over, so an edit that arrives late is still taken.
+    // The second save takes an edit that was still crossing the bridge during the first.
     async function close(): Promise<void> {
       autosave.closeGap(draft);
-      const isSaved = await autosave.save();
-      autosave.closeGap(draft);
-      if (isSaved) await autosave.save();
+      if (await autosave.save()) await autosave.save();
       entry.editors--;
       releaseIfDone(entry);
       await library.flush();

@@ -6,7 +6,12 @@ const WEB_NAMES: Partial<Record<string, string>> = {
   CP874: 'windows-874',
   CP932: 'shift_jis',
   CP949: 'euc-kr',
+  'UTF-16-BE': 'utf-16be',
+  'UTF-16-LE': 'utf-16le',
 };
+
+/** Mail encodings that plain ASCII can resemble, and that the decoder does not have. */
+const NEVER = ['utf-7', 'hz', 'iso2022_kr'];
 
 interface DecodeOptions {
   /** The app wrote these bytes, so there is nothing to detect. */
@@ -19,6 +24,7 @@ function encodingOf(bytes: Uint8Array): string | null {
   const { encoding } = chardet.detect(bytes, {
     maxBytes: Math.max(bytes.length, 1),
     encodingEra: chardet.EncodingEra.MODERN_WEB,
+    excludeEncodings: NEVER,
     preferSuperset: true,
   });
   return encoding && normalizeEncoding(WEB_NAMES[encoding.toUpperCase()] ?? encoding);
