@@ -27,7 +27,6 @@ test.each([
   ['a byte-order mark', '\ufeff# Plan', '# Plan'],
   ['UTF-16 LE', utf16('\ufeffthé\r\n👍'), 'thé\n👍'],
   ['UTF-16 BE', utf16('\ufeffthé').swap16(), 'thé'],
-  ['UTF-16 with no mark', utf16('a cup of thé, please'), 'a cup of thé, please'],
   ['mixed line ends', 'a\r\nb\rc\n', 'a\nb\nc\n'],
 ])('reads %s', async (_, content, text) => {
   expect(await read(content)).toBe(text);
@@ -38,6 +37,7 @@ test.each([
   ['a declaration left from before an edit', '<meta charset="windows-1252">thé'],
   ['TeX that resembles HZ', 'see~{abcd~} and~{efgh~}'],
   ['text that resembles UTF-7', 'Hi Mom -+Jjo--! +ZeVnLIqe-'],
+  ['a stray NUL', 'name,city\nZoë\0,Köln\nJosé,Málaga\n'],
   ['terminal colours', '\x1b[1mdone ✓\x1b(B\x1b[m'],
   ['the start of a binary format', 'GIF89a is a signature, né'],
 ])('UTF-8 with %s stays as it is', async (_, text) => {

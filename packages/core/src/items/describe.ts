@@ -1,8 +1,8 @@
-import type { FileStore } from '../storage/storage';
-import { looksLikeText } from '../text/decode';
 import { fileTypeOf, knownFileType } from './fileTypes';
 import type { Item, NoteKind } from './item';
 import { splitFileName, UNTITLED } from './names';
+import type { FileStore } from '../storage/storage';
+import { looksLikeText } from '../text/decode';
 
 const SNIFFED_BYTES = 4096;
 const NOTE_EXTENSIONS: Record<NoteKind, string> = { markdown: 'md', text: 'txt', latex: 'tex' };

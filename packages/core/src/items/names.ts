@@ -1,8 +1,8 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { LIMITS } from '../limits';
-import { cutAt } from '../text/cut';
 import { fileNameOf, type Item } from './item';
+import { cutAt } from '../text/cut';
 
 export type FileName = Pick<Item, 'name' | 'extension'>;
 

@@ -1,6 +1,6 @@
-import { cutAt } from '../text/cut';
 import type { NoteKind } from './item';
 import { nameFromProse } from './names';
+import { cutAt } from '../text/cut';
 
 const OPENING_LENGTH = 4000;
 

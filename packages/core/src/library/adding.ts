@@ -3,13 +3,13 @@ import type { Item, NoteKind } from '../items/item';
 import { copyName, numberedName } from '../items/names';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { discard, explainFailedWrite, sizeOf } from '../storage/writing';
-import { countLabel } from '../text/labels';
 import { markArrival } from './journal';
 import type { ArrivedFile, Library } from './library';
 import type { ListWriter } from './listWriter';
 import { filePath } from './paths';
 import type { Shelf } from './shelf';
+import { discard, explainFailedWrite, sizeOf } from '../storage/writing';
+import { countLabel } from '../text/labels';
 
 interface Arrival {
   readonly path: string;

@@ -1,6 +1,6 @@
+import type { ItemList } from './itemList';
 import { type Item, shownNameOf } from '../items/item';
 import { type FileName, nameKey, spellingProblem } from '../items/names';
-import type { ItemList } from './itemList';
 
 type Patch = Partial<Pick<Item, 'name' | 'pinned' | 'pinnedAt'>>;
 

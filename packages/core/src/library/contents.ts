@@ -3,16 +3,16 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Item } from '../items/item';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
-import { explainFailedWrite, sizeOf, writeAtomically } from '../storage/writing';
-import { decodeText } from '../text/decode';
-import { sizeLabel } from '../text/labels';
-import { toFileText, toStoredText } from '../text/lineEnds';
 import { gone } from './itemList';
 import { markChange } from './journal';
 import type { Library, StoredText } from './library';
 import type { ListWriter } from './listWriter';
 import type { Shelf } from './shelf';
 import type { Snapshots } from './snapshots';
+import { explainFailedWrite, sizeOf, writeAtomically } from '../storage/writing';
+import { decodeText } from '../text/decode';
+import { sizeLabel } from '../text/labels';
+import { toFileText, toStoredText } from '../text/lineEnds';
 
 const LONGEST_CHARACTER = 4;
 

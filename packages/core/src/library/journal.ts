@@ -1,6 +1,6 @@
+import { JOURNAL_NAME, lastSegment, pathIn } from './paths';
 import type { Item } from '../items/item';
 import type { FileStore } from '../storage/storage';
-import { JOURNAL_NAME, lastSegment, pathIn } from './paths';
 
 /** An empty file, written before a change to the files and removed once the list has caught up. */
 export interface Mark {

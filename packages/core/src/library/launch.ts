@@ -1,9 +1,9 @@
-import type { Storage } from '../storage/storage';
 import { type Mark, readMarks } from './journal';
 import { folderOf, LIBRARY_FOLDER, pathIn } from './paths';
 import { ITEMS_KEY, readListRecord, readSettingsRecord, SETTINGS_KEY } from './records';
 import { recoverFiles, recoverList, unlisted } from './recovery';
 import { Shelf } from './shelf';
+import type { Storage } from '../storage/storage';
 
 interface Launch {
   readonly shelf: Shelf;

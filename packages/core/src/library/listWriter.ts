@@ -1,10 +1,10 @@
-import { createSerial } from '../async/serial';
-import { withPlaced } from '../items/order';
-import { discard, explainFailedWrite, writeAtomically } from '../storage/writing';
 import { Batch } from './batch';
 import { COPY_NAME, pathIn } from './paths';
 import { ITEMS_KEY, writeRecord } from './records';
 import type { Shelf } from './shelf';
+import { createSerial } from '../async/serial';
+import { withPlaced } from '../items/order';
+import { discard, explainFailedWrite, writeAtomically } from '../storage/writing';
 
 const LAZY_MS = 3000;
 

@@ -1,9 +1,4 @@
-import { isUntitled, numberedName } from '../items/names';
-import { titleOf } from '../items/title';
 import { Refusal } from '../refusal';
-import { settingsSchema } from '../settings/settingsSchema';
-import type { Storage } from '../storage/storage';
-import { explainFailedWrite } from '../storage/writing';
 import { addingCalls } from './adding';
 import { Batch } from './batch';
 import { contentCalls } from './contents';
@@ -14,6 +9,11 @@ import { SETTINGS_KEY, writeRecord } from './records';
 import { restoringCalls } from './restoring';
 import { Snapshots } from './snapshots';
 import { tidy } from './tidy';
+import { isUntitled, numberedName } from '../items/names';
+import { titleOf } from '../items/title';
+import { settingsSchema } from '../settings/settingsSchema';
+import type { Storage } from '../storage/storage';
+import { explainFailedWrite } from '../storage/writing';
 
 const TIDY_AFTER_MS = 2000;
 

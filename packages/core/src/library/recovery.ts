@@ -1,13 +1,13 @@
+import { Batch } from './batch';
+import { COPY_NAME, folderOf, lastSegment, pathIn } from './paths';
+import { type ListRecord, readListRecord } from './records';
+import type { Shelf } from './shelf';
 import { describeImport, newItem } from '../items/describe';
 import type { Item } from '../items/item';
 import { numberedName } from '../items/names';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import type { FileStore } from '../storage/storage';
 import { decodeText } from '../text/decode';
-import { Batch } from './batch';
-import { COPY_NAME, folderOf, lastSegment, pathIn } from './paths';
-import { type ListRecord, readListRecord } from './records';
-import type { Shelf } from './shelf';
 
 const ITEM_FILE = /^[\w-]+(?:\.\d+)?\.([a-z\d.]+)$/;
 

@@ -1,10 +1,3 @@
-import { createPacer } from '../async/pacing';
-import type { Item } from '../items/item';
-import { copyName, mendName, nameKey } from '../items/names';
-import { withPlaced } from '../items/order';
-import type { Settings } from '../settings/settings';
-import { settingsSchema } from '../settings/settingsSchema';
-import { discard, explainFailedWrite, sizeOf, writeAtomically } from '../storage/writing';
 import { checkItemLimit } from './adding';
 import { Batch } from './batch';
 import { ItemList } from './itemList';
@@ -15,6 +8,13 @@ import { COPY_NAME, filePath, folderOf, pathIn } from './paths';
 import { ITEMS_KEY, SETTINGS_KEY, writeRecord } from './records';
 import type { Shelf } from './shelf';
 import type { Snapshots } from './snapshots';
+import { createPacer } from '../async/pacing';
+import type { Item } from '../items/item';
+import { copyName, mendName, nameKey } from '../items/names';
+import { withPlaced } from '../items/order';
+import type { Settings } from '../settings/settings';
+import { settingsSchema } from '../settings/settingsSchema';
+import { discard, explainFailedWrite, sizeOf, writeAtomically } from '../storage/writing';
 
 const FILES_PER_STEP = 100;
 

@@ -1,12 +1,12 @@
+import { ItemList } from './itemList';
+import type { LibraryEvent } from './library';
+import { SCRATCH_FOLDER } from './paths';
+import type { ListRecord } from './records';
 import { Emitter } from '../async/emitter';
 import { KeyedSerial } from '../async/keyedSerial';
 import type { Item } from '../items/item';
 import type { Settings } from '../settings/settings';
 import type { Storage } from '../storage/storage';
-import { ItemList } from './itemList';
-import type { LibraryEvent } from './library';
-import { SCRATCH_FOLDER } from './paths';
-import type { ListRecord } from './records';
 
 /** The state that the parts of an open library share. */
 export class Shelf {

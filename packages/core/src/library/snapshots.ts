@@ -1,7 +1,7 @@
-import type { Item } from '../items/item';
-import { discard, sizeOf } from '../storage/writing';
 import type { Snapshot } from './library';
 import type { Shelf } from './shelf';
+import type { Item } from '../items/item';
+import { discard, sizeOf } from '../storage/writing';
 
 /** From an item's `storagePath` to where its content of that moment is. */
 type View = Map<string, string>;

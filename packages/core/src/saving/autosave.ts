@@ -1,7 +1,7 @@
 import { Text } from '@codemirror/state';
 
-import { createSerial } from '../async/serial';
 import type { SaveState, TextChange } from './draft';
+import { createSerial } from '../async/serial';
 
 const IDLE_MS = 800;
 const LONGEST_WAIT_MS = 5000;

@@ -1,9 +1,9 @@
+import { Autosave } from './autosave';
+import type { Draft, Drafts, SaveState } from './draft';
 import { Emitter } from '../async/emitter';
 import { KeyedSerial } from '../async/keyedSerial';
 import { isUntitled } from '../items/names';
 import type { Library } from '../library/library';
-import { Autosave } from './autosave';
-import type { Draft, Drafts, SaveState } from './draft';
 
 interface Entry {
   readonly id: string;

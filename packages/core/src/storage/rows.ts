@@ -1,6 +1,6 @@
+import type { KeyValueStore } from './storage';
 import { KeyedSerial } from '../async/keyedSerial';
 import { cutAt } from '../text/cut';
-import type { KeyValueStore } from './storage';
 
 const ROW_BYTES = 512 * 1024;
 /** A UTF-16 unit takes at most three bytes of UTF-8, so no row has to be measured. */

@@ -6,12 +6,10 @@ const WEB_NAMES: Partial<Record<string, string>> = {
   CP874: 'windows-874',
   CP932: 'shift_jis',
   CP949: 'euc-kr',
-  'UTF-16-BE': 'utf-16be',
-  'UTF-16-LE': 'utf-16le',
 };
 
-/** Mail encodings that plain ASCII can resemble, and that the decoder does not have. */
-const NEVER = ['utf-7', 'hz', 'iso2022_kr'];
+/** Valid UTF-8 can pass for these: old mail encodings, and UTF-16 with no byte-order mark. */
+const NEVER = ['utf-7', 'hz', 'iso2022_kr', 'utf-16-be', 'utf-16-le'];
 
 interface DecodeOptions {
   /** The app wrote these bytes, so there is nothing to detect. */
