@@ -2,6 +2,7 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { bundle } from './bundle';
+import { cMaps } from './cMaps';
 import { pageHtml } from './pageHtml';
 
 const ROOT = path.join(__dirname, '..');
@@ -27,6 +28,7 @@ async function buildAll(): Promise<void> {
   const results = [
     ...parts.map(({ name, script }) => ({ name, text: script })),
     ...entries.map((entry) => ({ name: entry.name, text: pageHtml(entry, partScripts) })),
+    { name: 'cMaps', text: await cMaps() },
   ];
 
   await rm(DIST, { recursive: true, force: true });

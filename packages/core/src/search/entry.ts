@@ -33,9 +33,9 @@ export interface SearchIndexEntry extends ItemSummary {
   readonly extracted?: number;
 }
 
-/** A restore puts its files in a new folder, so the path tells their content from the old. */
+/** A restored file keeps its date but gets a new path, which tells its content from the old. */
 export function stampOf({ storagePath, updatedAt, sizeBytes }: Item): string {
-  return `${storagePath.slice(0, storagePath.lastIndexOf('/'))} ${updatedAt} ${sizeBytes}`;
+  return `${storagePath} ${updatedAt} ${sizeBytes}`;
 }
 
 export function nameLowerOf(item: Item): string {

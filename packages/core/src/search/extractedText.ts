@@ -3,12 +3,12 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { checksum } from './checksum';
 import { INDEX_FOLDER, type SearchIndexEntry } from './entry';
 import type { Item } from '../items/item';
+import { lastSegment } from '../library/paths';
 import type { FileStore } from '../storage/storage';
 
 // An extracted text is kept as it was read, for snippets and to mend a shard.
 
-export const extractedName = ({ storagePath }: Item): string =>
-  `${storagePath.slice(storagePath.lastIndexOf('/') + 1)}.txt`;
+export const extractedName = (item: Item): string => `${lastSegment(item.storagePath)}.txt`;
 
 export const extractedPath = (item: Item): string => `${INDEX_FOLDER}/${extractedName(item)}`;
 

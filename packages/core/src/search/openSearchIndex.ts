@@ -2,12 +2,10 @@ import { Catalogue } from './catalogue';
 import { extractNext } from './extraction';
 import { Query } from './query';
 import type { SearchIndex } from './searchIndex';
-import { readSnippet } from './snippet';
+import { createSnippets } from './snippets';
 import { Upkeep } from './upkeep';
-import { createPacer } from '../async/pacing';
 import { createSerial } from '../async/serial';
 import type { Library } from '../library/library';
-import { fold } from '../text/fold';
 
 /** Leaves room, within 128 MB, for the shards that are being read or written. */
 const MEMORY_BYTES = 120 * 1024 * 1024;
@@ -17,8 +15,6 @@ export function openSearchIndex(library: Library, memoryBytes = MEMORY_BYTES): S
   const catalogue = new Catalogue(library, memoryBytes);
   const upkeep = new Upkeep(catalogue);
   const extractions = createSerial();
-  const snippets = createSerial();
-  const snippetPace = createPacer();
 
   return {
     ready: catalogue.topLoaded,
@@ -26,12 +22,12 @@ export function openSearchIndex(library: Library, memoryBytes = MEMORY_BYTES): S
     subscribe: catalogue.changes.subscribe,
 
     async search(text, options = {}) {
-      const query = new Query(catalogue, fold(text).trim(), options);
+      const query = new Query(catalogue, text, options);
       const results = await query.run();
       if (query.mended) upkeep.writeSoon();
       return results;
     },
-    snippet: (hit) => snippets(() => readSnippet(catalogue, hit, snippetPace)).catch(() => null),
+    snippet: createSnippets(catalogue),
 
     waitingCount: () => catalogue.waiting.size,
     extractNext: (source) => extractions(() => extractNext(catalogue, source)),

@@ -5,6 +5,7 @@ import type { Hit, Results, SearchOptions } from './searchIndex';
 import { createPacer } from '../async/pacing';
 import { fileTypeOf } from '../items/fileTypes';
 import type { Item } from '../items/item';
+import { fold } from '../text/fold';
 
 /** Work between two looks at the clock, counted in characters scanned. */
 const WORK_PER_STEP = 1024 * 1024;
@@ -25,14 +26,18 @@ export class Query {
   private readonly onDisk = new Map<number, { item: Item; entry: SearchIndexEntry }[]>();
   private readonly unindexed: Item[] = [];
   private readonly pace = createPacer();
+  private readonly needle: string;
   private unsearched = 0;
+  private waiting = 0;
   private progressDue = Date.now() + FIRST_PROGRESS_MS;
 
   constructor(
     private readonly catalogue: Catalogue,
-    private readonly needle: string,
+    private readonly query: string,
     private readonly options: SearchOptions,
-  ) {}
+  ) {
+    this.needle = fold(query).trim();
+  }
 
   /** True when the search had to index something. */
   get mended(): boolean {
@@ -50,7 +55,7 @@ export class Query {
   }
 
   private async scanMemory(): Promise<void> {
-    const { needle } = this;
+    const { query, needle } = this;
     const { library, entries, stale, cache } = this.catalogue;
     const { filter = 'all' } = this.options;
     const all = library.items();
@@ -61,7 +66,7 @@ export class Query {
       const content = cache.contents.get(item.id);
       const entry = content || !stale.has(item.id) ? entries.get(item.id) : undefined;
       if ((entry?.nameLower ?? nameLowerOf(item)).includes(needle)) {
-        this.hits.set(item.id, { item, inName: true, count: 0, first: null });
+        this.hits.set(item.id, { item, query, inName: true, count: 0, first: null });
       }
       if (content) work += content.text.length + this.scan(item, content) * MATCH_WORK;
       else this.leaveForLater(item, entry);
@@ -73,6 +78,7 @@ export class Query {
 
   private leaveForLater(item: Item, entry: SearchIndexEntry | undefined): void {
     const shard = entry?.contentLower?.shard;
+    if (this.catalogue.waiting.has(item.id)) this.waiting++;
     if (entry && !hasText(entry)) this.unsearched--;
     else if (!entry || shard === undefined) this.unindexed.push(item);
     else if (this.onDisk.has(shard)) this.onDisk.get(shard)?.push({ item, entry });
@@ -101,10 +107,11 @@ export class Query {
 
   private scan(item: Item, content: Content | null): number {
     this.unsearched--;
-    const found = content && occurrences(content, this.needle);
+    const { query, needle } = this;
+    const found = content && occurrences(content, needle);
     if (!found) return 0;
     const { count, first } = found;
-    this.hits.set(item.id, { item, inName: this.hits.has(item.id), count, first });
+    this.hits.set(item.id, { item, query, inName: this.hits.has(item.id), count, first });
     return count;
   }
 
@@ -126,6 +133,7 @@ export class Query {
       names: hits.filter(({ inName }) => inName),
       contents: hits.filter(({ count }) => count > 0),
       unsearched: this.unsearched,
+      waiting: this.waiting,
     };
   }
 }

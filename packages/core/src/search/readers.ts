@@ -15,7 +15,9 @@ export function readerFor(item: Item): ReaderName | undefined {
 /** Ends each page of an extracted text. */
 export const PAGE_BREAK = '\f';
 /** Stands for a hyphen at a line's end, which may or may not belong to the word. */
-export const WORD_BREAK = '\xad';
+export const SOFT_HYPHEN = '\xad';
+/** Stands for a gap that may be a space, or only the typesetter's spacing. */
+export const SOFT_GAP = '\u200b';
 
 export type Opening = 'opened' | 'locked' | 'unreadable';
 

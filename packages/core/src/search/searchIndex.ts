@@ -7,6 +7,7 @@ import type { Span } from '../text/fold';
 
 export interface Hit {
   readonly item: Item;
+  readonly query: string;
   readonly inName: boolean;
   /** How often the query occurs in the content. */
   readonly count: number;
@@ -19,6 +20,8 @@ export interface Results {
   readonly contents: readonly Hit[];
   /** Items whose text has not been looked at yet. */
   readonly unsearched: number;
+  /** Files whose text is still to be extracted. */
+  readonly waiting: number;
 }
 
 export interface SearchOptions {
@@ -50,8 +53,8 @@ export interface SearchIndex {
 
   /** Covers every saved text, and indexes on the way what is not indexed yet. */
   search(query: string, options?: SearchOptions): Promise<Results>;
-  /** Null when the text has changed since the search. */
-  snippet(hit: Hit): Promise<Snippet | null>;
+  /** Null when the text has changed since the search, or the snippet is no longer wanted. */
+  snippet(hit: Hit, signal?: AbortSignal): Promise<Snippet | null>;
 
   /** How many files wait to have their text extracted. */
   waitingCount(): number;

@@ -1,0 +1,4 @@
+import { connectToApp } from '../bridge/connect';
+import { createExtractionPage } from '../extraction/extractionPage';
+
+connectToApp(createExtractionPage);

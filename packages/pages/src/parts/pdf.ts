@@ -1,0 +1,5 @@
+export {
+  getDocument,
+  GlobalWorkerOptions,
+  PDFDataRangeTransport,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';

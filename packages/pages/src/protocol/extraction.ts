@@ -1,0 +1,16 @@
+import type { Opening, ReaderName } from '@foxleaf/core/search/readers';
+import type { ByteRange } from '@foxleaf/core/storage/storage';
+
+/** What the app asks of the hidden page that extracts text. */
+export interface ExtractionPage {
+  /** Closes whatever was open. */
+  open(reader: ReaderName, size: number): Promise<Opening>;
+  /** The text of the next few pages. Empty after the last. */
+  nextPages(): Promise<string[]>;
+}
+
+/** What that page asks of the app. */
+export interface ExtractionHost {
+  /** Bytes of the open file, in base64. */
+  readRange(range: ByteRange): Promise<string>;
+}
