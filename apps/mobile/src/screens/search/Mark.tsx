@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { shownNameOf } from '@foxleaf/core/items/item';
+import type { Hit } from '@foxleaf/core/search/searchIndex';
+import { findMatches } from '@foxleaf/core/text/fold';
+
+import { useTheme } from '../../hooks/useTheme';
+
+/** Highlights part of the text that it is nested in. */
+export function Mark({ children }: { readonly children: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Text
+      testID="mark"
+      style={[styles.mark, { backgroundColor: colors.mark, color: colors.onMark }]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+export function MarkedName({ hit }: { readonly hit: Hit }): ReactNode {
+  const name = shownNameOf(hit.item);
+  const parts: ReactNode[] = [];
+  let end = 0;
+  for (const { from, to } of findMatches(name, hit.needle)) {
+    parts.push(name.slice(end, from), <Mark key={from}>{name.slice(from, to)}</Mark>);
+    end = to;
+  }
+  return [...parts, name.slice(end)];
+}
+
+const styles = StyleSheet.create({
+  mark: { borderRadius: 3 },
+});

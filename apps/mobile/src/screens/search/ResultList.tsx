@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '@foxleaf/core/items/item';
+import type { Hit } from '@foxleaf/core/search/searchIndex';
+
+import { ContentHit } from './ContentHit';
+import { MarkedName } from './Mark';
+import { ItemCard } from '../../components/ItemCard';
+import { SectionLabel } from '../../components/SectionLabel';
+import { space } from '../../theme/metrics';
+
+export type ResultRow =
+  | { readonly type: 'heading'; readonly label: string }
+  | { readonly type: 'recent'; readonly item: Item }
+  | { readonly type: 'name' | 'content'; readonly hit: Hit };
+
+function keyOf(row: ResultRow): string {
+  if (row.type === 'heading') return row.label;
+  return `${row.type} ${row.type === 'recent' ? row.item.id : row.hit.item.id}`;
+}
+
+const typeOf = ({ type }: ResultRow): string => type;
+
+function drawRow({ item: row }: { item: ResultRow }): ReactElement {
+  if (row.type === 'heading')
+    return <SectionLabel style={styles.heading}>{row.label}</SectionLabel>;
+  return (
+    <View style={styles.card}>
+      {row.type === 'recent' && <ItemCard item={row.item} />}
+      {row.type === 'name' && (
+        <ItemCard item={row.hit.item} title={<MarkedName hit={row.hit} />} body={null} />
+      )}
+      {row.type === 'content' && <ContentHit hit={row.hit} />}
+    </View>
+  );
+}
+
+/** Better results may arrive above those on screen, and should then be seen. */
+const FROM_THE_TOP = { disabled: true };
+
+export function ResultList({ rows }: { readonly rows: readonly ResultRow[] }): ReactElement {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={drawRow}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  heading: { paddingTop: space.sm },
+  card: { paddingBottom: space.sm },
+});

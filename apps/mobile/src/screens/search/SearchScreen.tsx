@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { Incomplete } from './Incomplete';
+import { RecentItems } from './RecentItems';
+import { SearchResults } from './SearchResults';
+import { FilterChips } from '../../components/FilterChips';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { TabTitle } from '../../components/TabTitle';
+import { TextField } from '../../components/TextField';
+import { useIsShort } from '../../hooks/useIsShort';
+import { useSearchStore } from '../../stores/searchStore';
+import { space } from '../../theme/metrics';
+
+export function SearchScreen(): ReactElement {
+  const { text, filter, answer, setText, setFilter, setVisible } = useSearchStore();
+  const field = useRef<TextInput>(null);
+  const short = useIsShort();
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    setVisible(focused);
+    return () => setVisible(false);
+  }, [focused, setVisible]);
+
+  const clear = (): void => {
+    setText('');
+    field.current?.focus();
+  };
+
+  return (
+    <Screen>
+      {!short && <TabTitle>Search</TabTitle>}
+      <View style={short && styles.oneLine}>
+        <TextField
+          ref={field}
+          label="Search files"
+          placeholder="Names and contents"
+          icon="search"
+          value={text}
+          onChangeText={setText}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="search"
+          trailing={
+            text ? <IconButton icon="close" label="Clear" size={18} onPress={clear} /> : null
+          }
+          style={short ? styles.fieldBeside : styles.field}
+        />
+        <FilterChips value={filter} onChange={setFilter} />
+      </View>
+      {answer ? <SearchResults answer={answer} /> : <RecentItems filter={filter} />}
+      {answer && <Incomplete answer={answer} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: space.md, marginTop: space.sm, marginBottom: space.xs },
+  oneLine: { flexDirection: 'row', alignItems: 'center', paddingTop: space.sm },
+  fieldBeside: { flex: 1, marginLeft: space.md },
+});
