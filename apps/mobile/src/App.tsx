@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogHost } from './components/dialogs/DialogHost';
 import { OverlayHost } from './components/overlay/OverlayHost';
 import { SystemBars } from './components/SystemBars';
+import { TextExtractor } from './components/TextExtractor';
 import { ToastHost } from './components/ToastHost';
 import type { DeviceParts } from './device/parts';
 import { useConnection } from './hooks/useConnection';
@@ -51,6 +52,7 @@ export function App({ device }: { readonly device: DeviceParts }): ReactElement 
               </OverlayHost>
               <DialogHost />
               <ToastHost />
+              <TextExtractor />
             </ErrorBoundary>
           )}
         </KeyboardProvider>

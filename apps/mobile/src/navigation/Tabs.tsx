@@ -12,6 +12,7 @@ import { Inert } from '../components/Inert';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useIsWide } from '../hooks/useIsWide';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { noteTab, usePlaceStore } from '../stores/placeStore';
 
@@ -40,6 +41,7 @@ export function Tabs(): ReactElement {
           screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
         >
           <Tab.Screen name="Library" component={LibraryScreen} />
+          <Tab.Screen name="Search" component={SearchScreen} />
           <Tab.Screen name="Settings" component={SettingsScreen} />
         </Tab.Navigator>
       </NavigationContainer>

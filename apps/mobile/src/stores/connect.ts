@@ -10,6 +10,7 @@ import { connectDraftStore } from './draftStore';
 import { connectImportStore } from './importStore';
 import { connectIndexStore } from './indexStore';
 import { connectLibraryStore } from './libraryStore';
+import { connectSearchStore } from './searchStore';
 import { provideServices, services } from './services';
 import { connectSettingsStore } from './settingsStore';
 import { connectSystemStore } from './systemStore';
@@ -49,6 +50,7 @@ export async function connect(device: DeviceParts): Promise<Unsubscribe> {
     connectLibraryStore(),
     connectDraftStore(),
     connectIndexStore(),
+    connectSearchStore(),
     connectImportStore(),
     saveOnBackgrounding(),
     dismissDialog,

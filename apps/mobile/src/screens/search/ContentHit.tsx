@@ -48,6 +48,7 @@ export function ContentHit({ hit }: { readonly hit: Hit }): ReactElement {
           TWO_BLANK_LINES
         )
       }
+      spokenBody={snippet ? snippet.before + snippet.match + snippet.after : ''}
       meta={page === null ? matches : `${matches} · page ${page + 1}`}
       onPress={() => void openAtHit(hit)}
     />

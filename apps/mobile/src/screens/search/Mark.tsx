@@ -24,7 +24,7 @@ export function MarkedName({ hit }: { readonly hit: Hit }): ReactNode {
   const name = shownNameOf(hit.item);
   const parts: ReactNode[] = [];
   let end = 0;
-  for (const { from, to } of findMatches(name, hit.needle)) {
+  for (const { from, to } of findMatches(name, hit.query)) {
     parts.push(name.slice(end, from), <Mark key={from}>{name.slice(from, to)}</Mark>);
     end = to;
   }

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Item } from '@foxleaf/core/items/item';
 import type { Hit } from '@foxleaf/core/search/searchIndex';
@@ -21,8 +20,6 @@ function keyOf(row: ResultRow): string {
   return `${row.type} ${row.type === 'recent' ? row.item.id : row.hit.item.id}`;
 }
 
-const typeOf = ({ type }: ResultRow): string => type;
-
 function drawRow({ item: row }: { item: ResultRow }): ReactElement {
   if (row.type === 'heading')
     return <SectionLabel style={styles.heading}>{row.label}</SectionLabel>;
@@ -37,17 +34,14 @@ function drawRow({ item: row }: { item: ResultRow }): ReactElement {
   );
 }
 
-/** Better results may arrive above those on screen, and should then be seen. */
-const FROM_THE_TOP = { disabled: true };
-
 export function ResultList({ rows }: { readonly rows: readonly ResultRow[] }): ReactElement {
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={keyOf}
-      getItemType={typeOf}
       renderItem={drawRow}
-      maintainVisibleContentPosition={FROM_THE_TOP}
+      initialNumToRender={8}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

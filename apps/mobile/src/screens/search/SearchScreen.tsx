@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Incomplete } from './Incomplete';
 import { RecentItems } from './RecentItems';
@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { TabTitle } from '../../components/TabTitle';
 import { TextField } from '../../components/TextField';
 import { useIsShort } from '../../hooks/useIsShort';
+import { useTabInSight } from '../../hooks/useTabInSight';
 import { useSearchStore } from '../../stores/searchStore';
 import { space } from '../../theme/metrics';
 
@@ -18,12 +19,12 @@ export function SearchScreen(): ReactElement {
   const { text, filter, answer, setText, setFilter, setVisible } = useSearchStore();
   const field = useRef<TextInput>(null);
   const short = useIsShort();
-  const focused = useIsFocused();
+  const inSight = useTabInSight('Search');
 
   useEffect(() => {
-    setVisible(focused);
+    setVisible(inSight);
     return () => setVisible(false);
-  }, [focused, setVisible]);
+  }, [inSight, setVisible]);
 
   const clear = (): void => {
     setText('');
@@ -52,14 +53,17 @@ export function SearchScreen(): ReactElement {
         />
         <FilterChips value={filter} onChange={setFilter} />
       </View>
-      {answer ? <SearchResults answer={answer} /> : <RecentItems filter={filter} />}
-      {answer && <Incomplete answer={answer} />}
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        {answer ? <SearchResults answer={answer} /> : <RecentItems filter={filter} />}
+        {answer && <Incomplete answer={answer} />}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: space.md, marginTop: space.sm, marginBottom: space.xs },
+  results: { flex: 1 },
   oneLine: { flexDirection: 'row', alignItems: 'center', paddingTop: space.sm },
   fieldBeside: { flex: 1, marginLeft: space.md },
 });
