@@ -1,0 +1,88 @@
+import Slugger from 'github-slugger';
+import type { Links } from 'marked';
+
+import { lexInline, noLinks } from '../syntax/lex';
+import { plainText, withEmoji } from '../syntax/plainText';
+import type { Fact } from './segment';
+
+/** A place that a link can lead to. */
+export interface Target {
+  readonly fact: Extract<Fact, { line: number }>;
+  readonly id: string;
+  /** A heading's words. */
+  readonly title?: string;
+}
+
+type Facts = readonly Fact[];
+
+export const footnoteId = (label: string): string => `fn-${label}`;
+
+export const citationId = (label: string, turn: number): string =>
+  turn > 1 ? `fnref-${label}-${turn}` : `fnref-${label}`;
+
+/** What can be known only from the whole note. Give it all the facts twice: to define, then to number. */
+export class Survey {
+  readonly links: Links = noLinks();
+  /** Footnotes are numbered as they are first cited. One that is never cited has the number 0. */
+  readonly footnotes = new Map<string, { number: number; citations: number }>();
+  readonly equations = new Map<string, string>();
+  private readonly targets = new Map<Facts, Target[]>();
+  private readonly lists = new Map<Facts, { loose: boolean }>();
+  private readonly slugger = new Slugger();
+  private list = { loose: false };
+  private citedFootnotes = 0;
+
+  targetsIn(facts: Facts): readonly Target[] {
+    return this.targets.get(facts) ?? [];
+  }
+
+  isInLooseList(facts: Facts): boolean {
+    return this.lists.get(facts)?.loose ?? false;
+  }
+
+  define(facts: Facts): void {
+    for (const fact of facts) {
+      if (fact.kind === 'link') this.links[fact.label] ??= fact;
+      else if (fact.kind === 'footnote')
+        this.footnotes.set(fact.label, { number: 0, citations: 0 });
+      else if (fact.kind === 'equation') this.equations.set(fact.label, fact.number);
+      else if (fact.kind === 'listPiece') {
+        if (fact.first) this.list = { loose: false };
+        this.list.loose ||= fact.loose;
+        this.lists.set(facts, this.list);
+      }
+    }
+  }
+
+  number(facts: Facts): void {
+    if (facts.length > 0)
+      this.targets.set(
+        facts,
+        facts.flatMap((fact) => this.targetOf(fact) ?? []),
+      );
+  }
+
+  private targetOf(fact: Fact): Target | undefined {
+    switch (fact.kind) {
+      case 'heading': {
+        const isPlain = !/[\\`*_~[<&$]/.test(fact.source);
+        const text = isPlain ? fact.source : plainText(lexInline(fact.source, this.links));
+        const title = withEmoji(text).replace(/\s+/g, ' ').trim();
+        return { fact, id: this.slugger.slug(text), title };
+      }
+      case 'citation': {
+        const footnote = this.footnotes.get(fact.label);
+        if (!footnote) return undefined;
+        footnote.number ||= ++this.citedFootnotes;
+        return { fact, id: citationId(fact.label, ++footnote.citations) };
+      }
+      case 'footnote':
+        return { fact, id: footnoteId(fact.label) };
+      case 'anchor':
+      case 'equation':
+        return { fact, id: fact.label };
+      default:
+        return undefined;
+    }
+  }
+}

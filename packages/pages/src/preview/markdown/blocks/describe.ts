@@ -1,0 +1,94 @@
+import { findDefinitions } from '../../math/definitions';
+import { numberFormula } from '../syntax/equations';
+import { markupOf, openTagsAfter } from '../syntax/htmlTags';
+import { lexBlocks, lexFully, noLinks } from '../syntax/lex';
+import { countLines, type NoteToken, visit } from '../syntax/tokens';
+import type { Carry, Fact, Segment, Split } from './segment';
+
+/** Inline content is costly to read, and only these give it a meaning outside its segment. */
+const INLINE_FACT_HINT = /\[\^|\\(?:begin|label|[gex]?def|let|\w*command|Declare)/;
+const HTML_ANCHOR = /<[a-z][^<>]*?\s(?:id|name)\s*=\s*(?:"([^"]+)"|'([^']+)'|([^\s"'<>]+))/gi;
+const HTML_HEADING = /<h([1-6])\b[^<>]*>([^]{0,2000}?)<\/h\1>/gi;
+const MAX_PRELUDE = 50_000;
+
+function factsInMarkup(markup: string, line: number): Fact[] {
+  const shown = markup.replace(/<!--[^]*?(?:-->|$)/g, (comment) => comment.replace(/.+/g, ''));
+  const lineOf = ({ index }: RegExpExecArray): number => line + countLines(shown, index);
+  const anchors = [...shown.matchAll(HTML_ANCHOR)].map((match): Fact => ({
+    kind: 'anchor',
+    line: lineOf(match),
+    label: match.slice(1).join(''),
+  }));
+  const headings = [...shown.matchAll(HTML_HEADING)].map((match): Fact => {
+    const [, level, source = ''] = match;
+    return { kind: 'heading', line: lineOf(match), level: Number(level), source, inHtml: true };
+  });
+  return [...anchors, ...headings];
+}
+
+function factsIn(token: NoteToken, line: number): Fact[] {
+  const markup = token.type === 'html' && !token.block ? '' : markupOf(token);
+  const facts = markup ? factsInMarkup(markup, line) : [];
+  if (token.type === 'def') {
+    facts.push({ kind: 'link', label: token.tag, href: token.href, title: token.title });
+  } else if (token.type === 'heading') {
+    facts.push({ kind: 'heading', line, level: token.depth, source: token.text, inHtml: false });
+  } else if (token.type === 'footnote' || token.type === 'citation') {
+    facts.push({ kind: token.type, line, label: token.label });
+  }
+  return facts;
+}
+
+function withDefinitions(prelude: string, tex: string): string {
+  return findDefinitions(tex).reduce((result, definition) => {
+    // Authors set this for one matrix, not for the rest of the note.
+    if (definition.tex.includes('\\arraystretch') || result.length > MAX_PRELUDE) return result;
+    return `${result.replace(`${definition.tex}\n`, '')}${definition.tex}\n`;
+  }, prelude);
+}
+
+function listPiece(tokens: readonly NoteToken[], entry: Carry, split: Split | null): Fact[] {
+  const [list, after] = tokens;
+  if (list?.type !== 'list' || !(entry.split ?? split)) return [];
+  const cutAtBlank = after?.type === 'space' && split !== null && split.levels.length <= 2;
+  return [{ kind: 'listPiece', first: !entry.split, loose: list.loose || cutAtBlank }];
+}
+
+export interface Stretch {
+  /** Without the lead of `entry`. */
+  readonly text: string;
+  readonly entry: Carry;
+  /** Its block tokens, if they are at hand. */
+  readonly blocks?: readonly NoteToken[];
+  readonly split?: Split | null;
+  readonly reach?: number;
+}
+
+/** Works out what a stretch of source means for the rest of the note. */
+export function describe({ text, entry, blocks, split = null, reach = 0 }: Stretch): Segment {
+  const lead = entry.split?.lead ?? '';
+  const tokens = INLINE_FACT_HINT.test(text)
+    ? lexFully(lead + text, entry.atStart, noLinks())
+    : (blocks ?? lexBlocks(lead + text, entry.atStart));
+  const facts = listPiece(tokens, entry, split);
+  let { equations, prelude } = entry;
+
+  const note = (token: NoteToken, line: number): void => {
+    if (token.type !== 'formula') {
+      for (const fact of factsIn(token, line))
+        if (!('line' in fact) || fact.line >= 0) facts.push(fact);
+      return;
+    }
+    prelude = withDefinitions(prelude, token.tex);
+    if (!token.display) return;
+    const { count, labels } = numberFormula(token.tex, equations);
+    equations = count;
+    for (const label of labels) facts.push({ kind: 'equation', line, ...label });
+  };
+  visit(tokens, note, -countLines(lead));
+
+  const tags = openTagsAfter(entry.tags, tokens);
+  const afterFootnote = tokens.filter(({ type }) => type !== 'space').at(-1)?.type === 'footnote';
+  const exit = { atStart: false, split, tags, afterFootnote, equations, prelude };
+  return { length: text.length, reach, entry, exit, facts };
+}

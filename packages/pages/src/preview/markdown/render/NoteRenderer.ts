@@ -1,0 +1,88 @@
+import { decodeHTMLStrict } from 'entities/decode';
+import { Renderer } from 'marked';
+
+import { codeHtml, escapeHtml } from '../../markup';
+import { withEmoji } from '../syntax/plainText';
+import { childrenOf, type CutEnds, type TokenOf } from '../syntax/tokens';
+import type { References } from './References';
+
+/** In a sentence these are shown as text, as on GitHub: as tags they would hide the words after them. */
+const SWALLOWING_TAG =
+  /^<\/?(?:title|textarea|style|xmp|iframe|noembed|noframes|script|plaintext)\b/i;
+
+const withAttributes = (html: string, attributes: string): string =>
+  attributes ? html.replace(/^<\w+/, (tag) => tag + attributes) : html;
+
+const withCutEnds = (html: string, { continued, continues }: CutEnds): string =>
+  withAttributes(html, (continued ? ' data-continued' : '') + (continues ? ' data-continues' : ''));
+
+/** The first word, also out of `{r, echo=FALSE}`, `js{1,3}` and `rust,no_run`. */
+const languageIn = (info = ''): string =>
+  /^[{.]*([^\s,{}]*)/.exec(decodeHTMLStrict(info))?.[1] ?? '';
+
+export class NoteRenderer extends Renderer {
+  constructor(
+    private readonly references: References,
+    private readonly nextTaskOffset: () => number,
+  ) {
+    super();
+  }
+
+  override heading(token: TokenOf<'heading'>): string {
+    const id = this.references.headingId(token);
+    return withAttributes(super.heading(token), id && ` id="${escapeHtml(id)}"`);
+  }
+
+  override code(token: TokenOf<'code'>): string {
+    const code = token.text.replace(/[^\n]$/, '$&\n');
+    return `${withCutEnds(codeHtml(code, languageIn(token.lang)), token)}\n`;
+  }
+
+  override blockquote(token: TokenOf<'blockquote'>): string {
+    const [first] = childrenOf(token);
+    if (first?.type !== 'alert') return withCutEnds(super.blockquote(token), token);
+    const html = super.blockquote({
+      ...token,
+      tokens: token.tokens.slice(token.continued ? 1 : 0),
+    });
+    return withCutEnds(withAttributes(html, ` data-md="alert ${first.kind}"`), token);
+  }
+
+  override list(token: TokenOf<'list'>): string {
+    return withCutEnds(super.list(token), token);
+  }
+
+  override listitem(token: TokenOf<'list_item'>): string {
+    return withCutEnds(super.listitem(token), token);
+  }
+
+  override checkbox({ checked }: TokenOf<'checkbox'>): string {
+    return `<input type="checkbox" data-task="${this.nextTaskOffset()}"${checked ? ' checked' : ''}> `;
+  }
+
+  override paragraph(token: TokenOf<'paragraph'>): string {
+    return withCutEnds(super.paragraph(token), token);
+  }
+
+  override table(token: TokenOf<'table'>): string {
+    const html = super.table(token);
+    if (!token.columns) return html;
+    const width = token.columns.reduce((sum, column) => sum + column);
+    const columns = token.columns.map((column) => `<col width="${column}">`).join('');
+    const rows = html.slice(html.indexOf(token.continued ? '<tbody>' : '<thead>'));
+    return withCutEnds(`<table width="${width}"><colgroup>${columns}</colgroup>${rows}`, token);
+  }
+
+  override link(token: TokenOf<'link'>): string {
+    return super.link(token.autolink ? token : { ...token, href: decodeHTMLStrict(token.href) });
+  }
+
+  override html(token: TokenOf<'html'>): string {
+    return !token.block && SWALLOWING_TAG.test(token.text) ? escapeHtml(token.text) : token.text;
+  }
+
+  override text(token: TokenOf<'text' | 'escape'>): string {
+    const html = super.text(token);
+    return token.type === 'text' && !token.tokens && !token.escaped ? withEmoji(html) : html;
+  }
+}

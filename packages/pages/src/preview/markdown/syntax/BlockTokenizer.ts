@@ -1,0 +1,111 @@
+import { Tokenizer, type Tokens } from 'marked';
+
+import { blockFormula, inlineFormula, LITERAL, replaceFormulas } from './formulas';
+import { countLines, lineStarts, type OwnToken } from './tokens';
+
+const ALERT = /^ {0,3}\[!(note|tip|important|warning|caution)\][+-]?(?:[ \t]+(.*))?(?=\n|$)/i;
+const FOOTNOTE_START = /^ {0,3}\[\^([^\]\s]{1,100})\]:[ \t]*/;
+const FOOTNOTE_BODY =
+  /^.*(?:\n(?![ \t]*(?:\n|$)| ?(?:\[[^\]\n]+\]:|#{1,6} |[<>]|[-*+] |\d+[.)] |```|~~~|---)).*|\n(?:[ \t]*\n)+(?: {2}|\t)[ \t]*\S.*)*/;
+const OWN_BLOCK_HINT = /\$\$|\n {0,3}(?:\\\[|\\begin\{|\[\^)/;
+const OWN_BLOCK_OR_LITERAL = new RegExp(`\\n {0,3}(?=[$\\\\[])|\\$|${LITERAL.source}`, 'g');
+const TABLE_LINES = /^.+\n {0,3}([-:|][-:| \t]*)(?:\n.+)*/;
+
+const cellCount = (row: string): number =>
+  row
+    .trim()
+    .replace(/\\.|^\||\|$/g, '')
+    .split('|').length;
+
+/** Bars inside a formula are the formula's own, unless the row needs them to fill its columns. */
+const withFormulaBarsEscaped = (row: string, columns: number): string =>
+  cellCount(row) > columns ? replaceFormulas(row, (raw) => raw.replace(/\\?\|/g, '\\|')) : row;
+
+/** Where a display formula or a footnote starts within `prose`, which `source` starts with. */
+function interruptionIn(prose: string, source: string): number | undefined {
+  if (!OWN_BLOCK_HINT.test(prose)) return undefined;
+  let skipped = 0;
+  for (const { 0: found, index } of prose.matchAll(OWN_BLOCK_OR_LITERAL)) {
+    if (index < skipped) continue;
+    if (found[0] === '\n') {
+      const line = source.slice(index + found.length);
+      if (FOOTNOTE_START.test(line) || blockFormula(line)) return index;
+    } else if (found === '$') {
+      const spansLines = blockFormula(source.slice(index))?.raw.includes('\n');
+      if (spansLines && prose.slice(0, index).trim()) return index;
+      skipped = index + (inlineFormula(prose.slice(index))?.raw.length ?? 0);
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Adds display formulas, footnotes and alerts to marked's blocks. They are not block extensions,
+ * since with any of those marked turns the tabs of code inside a list into spaces.
+ */
+export class BlockTokenizer extends Tokenizer {
+  override html(source: string): Tokens.HTML | undefined {
+    return (this.ownBlock(source) as Tokens.HTML | undefined) ?? super.html(source);
+  }
+
+  override paragraph(source: string): Tokens.Paragraph | undefined {
+    return this.untilInterrupted(source, (text) => super.paragraph(text));
+  }
+
+  override text(source: string): Tokens.Text | undefined {
+    return this.untilInterrupted(source, (text) => super.text(text));
+  }
+
+  override lheading(source: string): Tokens.Heading | undefined {
+    return this.untilInterrupted(source, (text) => super.lheading(text));
+  }
+
+  override table(source: string): Tokens.Table | undefined {
+    const [lines, delimiter = ''] = TABLE_LINES.exec(source) ?? [];
+    if (!lines || !/\$|\\\(/.test(lines)) return super.table(source);
+    const columns = cellCount(delimiter);
+    const table = super.table(lines.replace(/.+/g, (row) => withFormulaBarsEscaped(row, columns)));
+    if (!table) return undefined;
+    const nextLine = lineStarts(lines)[countLines(table.raw) + 1];
+    return { ...table, raw: nextLine ? lines.slice(0, nextLine - 1) : lines };
+  }
+
+  private untilInterrupted<Prose extends { raw: string }>(
+    source: string,
+    read: (text: string) => Prose | undefined,
+  ): Prose | undefined {
+    const prose = read(source);
+    const end = prose && interruptionIn(prose.raw, source);
+    if (!end) return prose;
+    this.lexer.inlineQueue.pop();
+    return read(source.slice(0, end));
+  }
+
+  private ownBlock(source: string): OwnToken | undefined {
+    const indent = /^ {0,3}(?=[$\\[])/.exec(source)?.[0];
+    if (indent === undefined) return undefined;
+    const formula = blockFormula(source.slice(indent.length));
+    if (!formula) return this.footnote(source) ?? this.alert(source);
+    const raw = indent + formula.raw;
+    const trailing = /^[ \t]*/.exec(source.slice(raw.length))?.[0] ?? '';
+    return { type: 'formulaBlock', raw: raw + trailing, tokens: [formula] };
+  }
+
+  private footnote(source: string): OwnToken | undefined {
+    const [start, label = ''] = FOOTNOTE_START.exec(source) ?? [];
+    if (!start) return undefined;
+    const body = FOOTNOTE_BODY.exec(source.slice(start.length))?.[0] ?? '';
+    this.lexer.state.top = true;
+    const tokens = this.lexer.blockTokens(body.replace(/^(?: {1,4}|\t)/gm, ''), []);
+    return { type: 'footnote', raw: start + body, label: label.toLowerCase(), tokens };
+  }
+
+  private alert(source: string): OwnToken | undefined {
+    const { inBlockquote, top, lastToken } = this.lexer.state;
+    const [raw, name = '', title] = (inBlockquote && top && !lastToken && ALERT.exec(source)) || [];
+    if (!raw) return undefined;
+    const kind = name.toLowerCase();
+    const tokens = this.lexer.inline(title?.trim() || name.charAt(0).toUpperCase() + kind.slice(1));
+    return { type: 'alert', raw, kind, tokens };
+  }
+}

@@ -1,0 +1,33 @@
+import { decodeHTML } from 'entities/decode';
+import { nameToEmoji } from 'gemoji';
+
+import { childrenOf, type NoteToken } from './tokens';
+
+export function withEmoji(text: string): string {
+  return text.replace(/(?<![\dA-Z]):([\w+-]+):/g, (code, name: string) =>
+    Object.hasOwn(nameToEmoji, name) ? (nameToEmoji[name] as string) : code,
+  );
+}
+
+function textOf(token: NoteToken): string {
+  switch (token.type) {
+    case 'text':
+      return decodeHTML(token.text);
+    case 'escape':
+    case 'codespan':
+      return token.text;
+    case 'formula':
+      return token.tex;
+    case 'br':
+      return ' ';
+    case 'image':
+      return '';
+    default:
+      return plainText(childrenOf(token));
+  }
+}
+
+/** The words that a reader sees in inline tokens. */
+export function plainText(tokens: readonly NoteToken[]): string {
+  return tokens.map(textOf).join('');
+}
