@@ -1,0 +1,84 @@
+import { count, setCount } from './counters';
+import { showAbsentFile } from './files';
+import { openItem, openList } from './lists';
+import { plainText, readName } from '../engine/expansion';
+import { type Command, each, type Expander, type Family, mapped, rewrite } from '../engine/family';
+import type { Interpreter } from '../engine/interpreter';
+import { blankFor, type CitationForm, withoutBlanks } from '../engine/marks';
+import { commaList } from '../engine/syntax';
+
+const FORMS: Record<string, CitationForm> = {
+  cite: 'plain',
+  ...each<CitationForm>(
+    'citep Citep parencite autocite footcite supercite fullcite citeyearpar shortcite',
+    'parenthetical',
+  ),
+  ...each<CitationForm>('citet Citet textcite Textcite', 'textual'),
+  ...each<CitationForm>('citealt citealp citenum onlinecite', 'bare'),
+  citeauthor: 'author',
+  citeyear: 'year',
+};
+
+function readCitation(tex: Interpreter, form: CitationForm): string {
+  const { input, inMath } = tex;
+  input.flag('*');
+  const [first, second] = [input.optional(), input.optional()];
+  const keys = commaList(readName(tex));
+  const note = (source: string | null): string => (source ? withoutBlanks(tex.render(source)) : '');
+  return blankFor({
+    kind: 'citation',
+    keys,
+    form,
+    before: note(second === null ? null : first),
+    after: note(second ?? first),
+    inMath,
+  });
+}
+
+function writeHeading(tex: Interpreter): void {
+  if (tex.get('class') !== 'beamer')
+    tex.run(tex.get('chapters') ? '\\chapter*{\\bibname}' : '\\section*{\\refname}');
+}
+
+export const citations: Family = {
+  commands: {
+    ...mapped(
+      FORMS,
+      (form): Command =>
+        (tex) =>
+          tex.inline(readCitation(tex, form)),
+    ),
+    bibitem(tex) {
+      const own = plainText(tex, tex.input.optional() ?? '');
+      const key = readName(tex);
+      openItem(tex, own ? (/\(\d{4}/.test(own) ? '' : `[\\detokenize{${own}}]`) : null);
+      tex.marks.push({
+        kind: 'source',
+        at: tex.commandStart,
+        key,
+        label: own || String(count(tex, 'bibitem')),
+      });
+    },
+    newblock: rewrite('', ' '),
+    natexlab: rewrite('m', '#1'),
+    ...each('bibinfo bibfield', rewrite('mm', '{#2}')),
+    bibliography(tex) {
+      writeHeading(tex);
+      showAbsentFile(tex, `${readName(tex)}.bib`, null);
+    },
+  },
+  environments: {
+    thebibliography(tex) {
+      if (tex.input.sees('{')) tex.input.argument();
+      writeHeading(tex);
+      setCount(tex, 'bibitem', 0);
+      openList(tex, 'numbers', { counter: 'bibitem', label: '[\\arabic{bibitem}]' });
+    },
+  },
+  math: mapped(
+    FORMS,
+    (form): Expander =>
+      (tex) =>
+        `\\text{${readCitation(tex, form)}}`,
+  ),
+};

@@ -1,0 +1,103 @@
+import { readName } from '../engine/expansion';
+import { each, type Expander, type Family, pairs, words } from '../engine/family';
+import type { Interpreter } from '../engine/interpreter';
+
+interface Language {
+  /** Matches its names in babel and polyglossia. */
+  readonly option: RegExp;
+  readonly quotes: string;
+  /** In the order of `CAPTIONS`. */
+  readonly captions: string;
+}
+
+const CAPTIONS = words('contents abstract ref bib figure table chapter part appendix proof');
+
+const ENGLISH: Language = {
+  option: /english|american|british/,
+  quotes: '“”',
+  captions: 'Contents Abstract References Bibliography Figure Table Chapter Part Appendix Proof',
+};
+
+const LANGUAGES: Record<string, Language> = {
+  en: ENGLISH,
+  de: {
+    option: /german|austrian/,
+    quotes: '„“',
+    captions:
+      'Inhaltsverzeichnis Zusammenfassung Literatur Literatur Abbildung Tabelle Kapitel Teil Anhang Beweis',
+  },
+  fr: {
+    option: /french|francais/,
+    quotes: '«»',
+    captions:
+      'Table~des~matières Résumé Références Bibliographie Figure Table Chapitre Partie Annexe Démonstration',
+  },
+  es: {
+    option: /spanish/,
+    quotes: '«»',
+    captions:
+      'Índice Resumen Referencias Bibliografía Figura Cuadro Capítulo Parte Apéndice Demostración',
+  },
+  it: {
+    option: /italian/,
+    quotes: '«»',
+    captions:
+      'Indice Sommario Riferimenti Bibliografia Figura Tabella Capitolo Parte Appendice Dimostrazione',
+  },
+  pt: {
+    option: /portug|brazil/,
+    quotes: '“”',
+    captions:
+      'Sumário Resumo Referências Bibliografia Figura Tabela Capítulo Parte Apêndice Demonstração',
+  },
+};
+
+const GERMAN_SHORTHANDS = pairs(
+  `a=ä o=ö u=ü A=Ä O=Ö U=Ü s=ß z=ß \`=„ '=“ <=« >=» ==- ~=‑ -= |= "=`,
+);
+
+const localeOf = (tex: Interpreter): string => tex.get('language') || 'en';
+const languageOf = (tex: Interpreter): Language => LANGUAGES[localeOf(tex)] ?? ENGLISH;
+
+/** The last language among the options is the document's. */
+export function selectLanguage(tex: Interpreter, options: string): void {
+  for (const name of options.split(',')) {
+    const locale = Object.keys(LANGUAGES).find((key) => LANGUAGES[key]?.option.test(name));
+    if (locale) tex.set('language', locale);
+  }
+}
+
+export const languages: Family = {
+  characters: {
+    '"'(tex) {
+      const { input } = tex;
+      input.take(1);
+      const shorthand = localeOf(tex) === 'de' ? GERMAN_SHORTHANDS[input.peek()] : undefined;
+      if (shorthand !== undefined) input.take(1);
+      tex.text(shorthand ?? (/[\p{L}\d\\$]/u.test(input.peek()) ? '“' : '”'));
+    },
+  },
+  commands: {
+    ...each('selectlanguage setmainlanguage setdefaultlanguage', (tex) => {
+      tex.input.optional();
+      selectLanguage(tex, readName(tex));
+    }),
+    ...each('enquote textquote say', (tex) => {
+      const [opening, closing] = languageOf(tex).quotes;
+      tex.input.flag('*');
+      tex.insert(`${opening}{${tex.input.argument()}}${closing}`);
+    }),
+  },
+  macros: {
+    ...Object.fromEntries(
+      CAPTIONS.map((caption, index): [string, Expander] => [
+        `${caption}name`,
+        (tex) => words(languageOf(tex).captions)[index] ?? '',
+      ]),
+    ),
+    today: (tex) => new Date().toLocaleDateString(localeOf(tex), { dateStyle: 'long' }),
+    year: () => String(new Date().getFullYear()),
+    month: () => String(new Date().getMonth() + 1),
+    day: () => String(new Date().getDate()),
+  },
+};

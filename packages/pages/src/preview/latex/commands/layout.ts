@@ -1,0 +1,86 @@
+import { readArguments } from '../engine/arguments';
+import { type Command, each, type Family, mapped, rewrite } from '../engine/family';
+
+/** Page layout and package settings, by the arguments that they take. None of them holds text. */
+const WITHOUT_EFFECT: Record<string, string> = {
+  '': `relax protect noindent indent ignorespaces ignorespacesafterend unskip leavevmode null strut
+    nobreak allowbreak goodbreak filbreak samepage sloppy fussy frenchspacing nonfrenchspacing
+    raggedbottom flushbottom makeatletter makeatother long outer protected selectfont boldmath
+    unboldmath phantomsection onecolumn singlespacing onehalfspacing doublespacing FloatBarrier
+    nointerlineskip offinterlineskip makeindex printindex makeglossaries printglossaries hss vss
+    listoffigures listoftables listofalgorithms lstlistoflistings listoftodos minitoc linenumbers
+    nolinenumbers balance restoregeometry qedhere noexpand immediate tightlist firmlist endcsname
+    IEEEpeerreviewmaketitle IEEEoverridecommandlockouts raggedcolumns negthinspace - / ! @ + <`,
+  o: 'pagebreak nopagebreak nolinebreak allowdisplaybreaks printglossary framebreak',
+  m: `pagestyle thispagestyle pagenumbering bibliographystyle hypersetup geometry newgeometry
+    graphicspath linespread setstretch usetikzlibrary usepgfplotslibrary tikzset pgfplotsset tcbset
+    tcbuselibrary sisetup urlstyle hyphenation markright fontfamily fontseries fontshape nocite
+    fontencoding vphantom addvspace needspace Needspace includeonly extracolsep noalign setcitestyle
+    typeout message chaptermark sectionmark pdfinfo newsavebox shorttitle shortauthors titlerunning
+    authorrunning AtBeginDocument AtEndDocument mathversion mathtoolsset metroset`,
+  sm: 'vspace enlargethispage',
+  om: `index lhead chead rhead lfoot cfoot rfoot fancyhead fancyfoot fancyhf usetheme
+    usecolortheme usefonttheme useinnertheme useoutertheme pagecolor arrayrulecolor setminted
+    usemintedstyle fontspec`,
+  som: 'captionsetup usebeamerfont usebeamercolor',
+  mm: `setlength addtolength settowidth settoheight markboth extramarks fontsize addtocontents
+    fancypagestyle lstdefinestyle PassOptionsToPackage PackageWarning`,
+  omm: 'pdfbookmark nomenclature',
+  smm: 'setbeamercolor setbeamerfont',
+  mog: 'setbeamertemplate',
+  mmm: 'crefname Crefname PackageError',
+  sommm: 'rowcolors',
+  mmmm: 'usefont',
+};
+
+/** Commands that only move or scale their last argument, by the arguments before it. */
+const PASSED_THROUGH: Record<string, string> = {
+  '': 'mbox text rlap llap smash reflectbox unexpanded NoCaseChange',
+  oo: 'makebox',
+  moo: 'raisebox',
+  mo: 'scalebox',
+  om: 'rotatebox foreignlanguage',
+  smm: 'resizebox',
+  m: 'adjustbox',
+  o: 'textls',
+};
+
+/** Environments that only arrange their content on the page. */
+const PLAIN_ENVIRONMENTS: Record<string, string> = {
+  '': `samepage sloppypar landscape singlespace onehalfspace doublespace frontmatter widetext
+    fullwidth sideways threeparttable NoHyper refsection`,
+  m: 'spacing otherlanguage adjustbox turn',
+  mm: 'adjustwidth CJK changemargin',
+  om: 'addmargin',
+};
+
+function bySignature(
+  table: Record<string, string>,
+  command: (signature: string) => Command,
+): Record<string, Command> {
+  const groups = Object.values(
+    mapped(table, (names, signature) => each(names, command(signature))),
+  );
+  return Object.fromEntries(groups.flatMap((group) => Object.entries(group)));
+}
+
+const skipping =
+  (signature: string): Command =>
+  ({ input }) =>
+    readArguments(input, signature);
+
+export const layout: Family = {
+  commands: {
+    ...bySignature(WITHOUT_EFFECT, skipping),
+    ...bySignature(PASSED_THROUGH, skipping),
+    ...each('hbox vbox vtop vcenter', ({ input }) => input.match(/(?:to|spread)[^{}\n]{0,40}/y)),
+    twocolumn: rewrite('O{}', '#1'),
+    texorpdfstring: rewrite('mm', '#1'),
+    ExplSyntaxOn: ({ input }) => input.delimited('\\ExplSyntaxOff'),
+    tikzstyle: ({ input }) => readArguments(input, 'mt+t=o'),
+  },
+  environments: {
+    ...bySignature(PLAIN_ENVIRONMENTS, skipping),
+    multicols: rewrite('mO{}', '#2\\par'),
+  },
+};

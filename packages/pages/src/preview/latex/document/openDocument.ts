@@ -1,0 +1,90 @@
+import { createPacer } from '@foxleaf/core/async/pacing';
+
+import { answered } from './answers';
+import { type Catalogue, catalogueOf } from './catalogue';
+import { createLinkedFiles } from './linkedFiles';
+import { Passages } from './passages';
+import { shareAt } from './shares';
+import type { Format } from '../../format';
+import { textOf } from '../engine/html';
+
+const SLICE_MS = 6;
+/** The rest of the document waits this long after a key, and for the first screen. */
+const PAUSE_MS = 120;
+/** A note this short is read whole at once, so that its references never show as pending. */
+const SHORT_NOTE = 4000;
+
+/** Reads as far as the preview asks at once, and the rest in the background. */
+export const openDocument: Format = (source, host) => {
+  let catalogue: Catalogue | null = null;
+  let isCatalogueStale = true;
+  let isClosed = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const files = createLinkedFiles(host, (reference) => {
+    passages.forget((passage) => passage.files.includes(reference));
+    settleAfter(0);
+  });
+  const passages = new Passages(source, files.read);
+
+  function currentCatalogue(): Catalogue {
+    if (!catalogue || isCatalogueStale) catalogue = catalogueOf(passages.all());
+    isCatalogueStale = false;
+    return catalogue;
+  }
+
+  function settleAfter(milliseconds: number): void {
+    isCatalogueStale = true;
+    clearTimeout(timer);
+    if (!isClosed) timer = setTimeout(settleSlice, milliseconds);
+  }
+
+  function settleSlice(): void {
+    const deadline = performance.now() + SLICE_MS;
+    while (!passages.isComplete && performance.now() < deadline) passages.advance();
+    if (!passages.isComplete) return settleAfter(0);
+    currentCatalogue();
+    host.refresh();
+  }
+
+  settleAfter(PAUSE_MS);
+
+  return {
+    get length() {
+      return passages.source.length;
+    },
+    blockAt(position) {
+      if (passages.source.length <= SHORT_NOTE) currentCatalogue();
+      const { from, to, html } = shareAt(passages.at(position), position);
+      const key = answered(html, catalogue);
+      return { from, to, key, html: () => key };
+    },
+    edit(edited, span) {
+      passages.edit(edited, span);
+      settleAfter(PAUSE_MS);
+    },
+    outline() {
+      const { headings, positions } = currentCatalogue();
+      const levels = [...new Set(headings.map(({ level }) => level))].sort((a, b) => a - b);
+      return headings.map(({ id, level, html }) => ({
+        level: levels.indexOf(level) + 1,
+        title: textOf(answered(html, catalogue)).replace(/\s+/g, ' '),
+        position: positions.get(id) ?? 0,
+      }));
+    },
+    anchor: (id) => currentCatalogue().positions.get(id) ?? null,
+    async finish() {
+      const pace = createPacer();
+      while (!passages.isComplete || files.loading.size > 0) {
+        if (passages.isComplete) await Promise.all(files.loading);
+        else passages.advance();
+        await pace();
+      }
+      currentCatalogue();
+    },
+    close() {
+      isClosed = true;
+      clearTimeout(timer);
+    },
+  };
+};

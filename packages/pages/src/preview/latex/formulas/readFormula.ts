@@ -1,0 +1,203 @@
+import { Formula, type Shape } from './formula';
+import { beginInner, endInner, stopAt } from './innerEnvironments';
+import { greyInFormula, textInFormula } from './text';
+import { isMathCommand } from '../../math/typeset';
+import { inEms } from '../commands/lengths';
+import { readBreakLength } from '../commands/spacing';
+import {
+  builtInName,
+  expanded,
+  expanderOf,
+  nextCommand,
+  readName,
+  tryExpanding,
+} from '../engine/expansion';
+import { type Command, each, words } from '../engine/family';
+import { holdsBlocks, textOf } from '../engine/html';
+import type { Interpreter } from '../engine/interpreter';
+import { withoutBlanks } from '../engine/marks';
+import { FENCE } from '../engine/state';
+import { step } from '../engine/step';
+import { literal, NAME_END } from '../engine/syntax';
+
+type Handler = (formula: Formula, name: string) => void;
+
+const ORDINARY = /[^][^\\{}$%^_\n\uFDD0]{0,2000}/y;
+const LONGEST = 20_000;
+/** KaTeX has these too, but it would forget them at the end of the formula. */
+const DEFINERS = new Set(
+  words('def gdef edef let global newcommand renewcommand providecommand includegraphics'),
+);
+
+function openGroup(formula: Formula, kind: '{' | 'text'): void {
+  formula.openers.push(kind);
+  formula.add('{');
+}
+
+/** `$` closes the formula, unless it starts or ends math inside `\text`. */
+function shiftMode(formula: Formula, mark: string): void {
+  const { openers, shape, tex } = formula;
+  if (openers.at(-1) === '$') openers.pop();
+  else if (formula.inText) openers.push('$');
+  else if (
+    mark === shape.closer ||
+    (mark === '$' && shape.closer === '$$' && tex.input.match(/\$/y))
+  ) {
+    formula.outcome = 'closed';
+    return;
+  }
+  formula.add('$');
+}
+
+const CHARACTERS: Record<string, Handler> = {
+  '{': (formula) => openGroup(formula, '{'),
+  '}'(formula) {
+    if (typeof formula.openers.at(-1) === 'string') formula.openers.pop();
+    formula.add('}');
+  },
+  $: shiftMode,
+  '%': ({ tex }) => tex.input.match(/.*/y),
+  '\n': (formula) => formula.add(' '),
+  // TeX lets `x_\macro` stand for a whole construct, where KaTeX wants braces.
+  ...each<Handler>('^ _', (formula, mark) => {
+    const { tex } = formula;
+    formula.add(mark);
+    const name = nextCommand(tex);
+    const expander = name ? expanderOf(tex, name) : undefined;
+    if (expander === undefined) return;
+    const source = tex.expansionOf(expander, builtInName(tex, tex.input.command()));
+    tex.insert(source && `{${source}}`);
+  }),
+  [NAME_END]: () => undefined,
+};
+
+/** Braces the arguments, since a macro given bare may expand to more than one token. */
+const withArguments =
+  (count: number): Handler =>
+  (formula, name) => {
+    const { tex } = formula;
+    formula.add(`\\${name}`);
+    const found: string[] = [];
+    while (found.length < count) {
+      const next = nextCommand(tex);
+      const expander = next ? expanderOf(tex, next) : undefined;
+      if (expander !== undefined) found.push(tex.expansionOf(expander, tex.input.command()));
+      else if (found.length + 1 < count && /^(?:\w|\{[^{}$\n]*\})\s*\\/.test(tex.input.ahead(40)))
+        found.push(tex.input.argument());
+      else break;
+    }
+    if (found.length > 0) tex.insert(`{${found.join('}{')}}`);
+  };
+
+const COMMANDS = new Map(
+  Object.entries<Handler>({
+    begin: beginInner,
+    end: endInner,
+    'end@'(formula) {
+      if (readName(formula.tex) === formula.shape.closer) formula.outcome = 'closed';
+    },
+    'katex@': (formula) => formula.add(formula.tex.input.argument()),
+    ...each<Handler>('( ) ]', (formula, name) => shiftMode(formula, `\\${name}`)),
+    ...each<Handler>('[ item chapter section subsection subsubsection', (formula, name) =>
+      stopAt(formula, `\\${name}`),
+    ),
+    label: ({ row, tex }) => row.labels.push(readName(tex)),
+    ...each<Handler>('nonumber notag', ({ row }) => (row.isUnnumbered = true)),
+    ...each<Handler>('tag eqno', ({ row, tex }, name) => {
+      const isBare = name === 'eqno' || tex.input.flag('*');
+      const source = (name === 'eqno' && tex.input.match(/\([^()\n]*\)/y)) || tex.input.argument();
+      row.tag = { source: literal(expanded(tex, source)), isBare };
+    }),
+    '\\'(formula) {
+      const gap = inEms(readBreakLength(formula.tex));
+      const { rows, numbering } = formula.shape;
+      const endsRow = rows && numbering !== 'once' && formula.openers.length === 0;
+      if (endsRow) formula.endRow();
+      formula.add(gap ? `\\\\[${gap}em]` : '\\\\ ');
+      if (endsRow) formula.startRow();
+    },
+    ...each<Handler>('intertext shortintertext', (formula) => {
+      const { tex } = formula;
+      const text = tex.input.argument();
+      if (formula.openers.length > 0) return tex.insert(`\\text{${text}}\\\\`);
+      if (formula.source.trim()) formula.endRow();
+      formula.flush();
+      tex.inline(tex.render(text));
+    }),
+    ...each<Handler>(
+      'text textrm textbf textit textsf texttt textup textmd textnormal textsc textsl emph mbox hbox fbox',
+      (formula, name) => {
+        formula.add(`\\${name}`);
+        if (formula.tex.input.flag('{')) openGroup(formula, 'text');
+      },
+    ),
+    ...each<Handler>('frac dfrac tfrac binom overset underset stackrel', withArguments(2)),
+    ...each<Handler>(
+      `hat widehat tilde widetilde bar overline underline vec dot ddot check breve sqrt mathbf mathrm
+      mathcal mathbb mathsf mathfrak mathscr boldsymbol bm pmod`,
+      withArguments(1),
+    ),
+  }),
+);
+
+/** Runs a command meant for text, and brings what it shows into the formula. */
+function borrow(formula: Formula, command: Command, name: string): void {
+  const { tex } = formula;
+  const html = tex.capture(() => {
+    tex.open({ name: FENCE, bare: true });
+    const fence = tex.scope;
+    const { depth } = tex.input;
+    command(tex, name);
+    while (
+      tex.input.peek() &&
+      (tex.input.depth > depth || (tex.scope.depth > fence.depth && !tex.scope.unclosed))
+    )
+      step(tex);
+    const { macros } = tex.scope;
+    tex.close(fence);
+    tex.change({ macros });
+  });
+  if (holdsBlocks(html) || html.includes('<img')) formula.asides.push(html);
+  else if (textOf(html)) formula.add(`\\text{${textInFormula(withoutBlanks(textOf(html)))}}`);
+}
+
+function readCommand(formula: Formula): void {
+  const { tex } = formula;
+  const typed = tex.input.command();
+  if (tryExpanding(tex, typed)) return;
+  const name = builtInName(tex, typed);
+  const handler = COMMANDS.get(name);
+  const forText = tex.surroundings.vocabulary.commands.get(name);
+  if (handler) handler(formula, name);
+  else if (name === `end${formula.shape.closer}`) formula.outcome = 'closed';
+  else if (!DEFINERS.has(name) && isMathCommand(`\\${name}`)) formula.add(`\\${name}`);
+  else if (forText) tex.nested(() => borrow(formula, forText, name));
+  else
+    formula.add((/limits$/.test(nextCommand(tex)) ? '\\mathop' : '') + greyInFormula(`\\${name}`));
+}
+
+/** Reads the formula whose opening was just read, and writes it. */
+export function readFormula(tex: Interpreter, shape: Shape): void {
+  const { input } = tex;
+  const formula = new Formula(tex, shape);
+  const hasEnd = tex.scope.name === shape.closer && !tex.scope.unclosed && !input.inExpansion;
+  const atBlankLine = (): boolean => !hasEnd && /^\n[ \t]*\n/.test(input.ahead(80));
+  tex.open({});
+  const own = tex.scope;
+  tex.inMath = true;
+  while (formula.outcome === 'open') {
+    const next = input.peek();
+    const handler = CHARACTERS[next];
+    const isOver = !next || (next === '\n' && atBlankLine()) || formula.source.length > LONGEST;
+    if (isOver) formula.outcome = 'unclosed';
+    else if (next === '\\') readCommand(formula);
+    else if (handler) handler(formula, input.take(1));
+    else formula.add(input.match(ORDINARY));
+  }
+  tex.inMath = false;
+  const typed = formula.source;
+  formula.endRow();
+  if (formula.outcome === 'unclosed') formula.source = typed;
+  formula.flush();
+  tex.close(own);
+}

@@ -1,0 +1,8 @@
+import { openDocument } from './document/openDocument';
+import type { Format } from '../format';
+import './styles/text.css';
+import './styles/structure.css';
+import './styles/boxes.css';
+import './styles/colors.css';
+
+export const latexFormat: Format = openDocument;
