@@ -6,6 +6,7 @@ export const LIMITS = {
   nameLength: 120,
   editableBytes: 20 * MB,
   previewBytes: 5 * MB,
+  linkedPictureBytes: 20 * MB,
   indexedBytes: 2 * MB,
   extractableBytes: 100 * MB,
   unconfirmedImportBytes: 200 * MB,

@@ -9,7 +9,9 @@ import { useNavigationTheme } from './useNavigationTheme';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { ViewerScreen } from '../screens/viewer/ViewerScreen';
 import { useLibraryStore } from '../stores/libraryStore';
 import { noteScreen, usePlaceStore } from '../stores/placeStore';
 import { services } from '../stores/services';
@@ -67,6 +69,8 @@ export function ScreenStack(): ReactElement {
         }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

@@ -1,0 +1,167 @@
+import { delay } from '@foxleaf/core/async/pacing';
+import { createSerial } from '@foxleaf/core/async/serial';
+import { fileTypeOf } from '@foxleaf/core/items/fileTypes';
+import { reasonFor } from '@foxleaf/core/refusal';
+import type { Draft } from '@foxleaf/core/saving/draft';
+import type { Channel } from '@foxleaf/pages/protocol/channel';
+import type {
+  DocumentHost,
+  DocumentPage,
+  Layout,
+  Look,
+  Mode,
+} from '@foxleaf/pages/protocol/document';
+
+import { DraftLink } from './DraftLink';
+import { hasPreview, modeAfter, openingMode, tellLimit } from './modes';
+import { follow, linkedPicture, linkedText } from '../../actions/linkedItems';
+import { createDocumentStore, UNOPENED } from '../../stores/documentStore';
+import { services } from '../../stores/services';
+import { attempt } from '../../stores/toastStore';
+import type { PageChannel } from '../page/PageHost';
+
+/** How long Back waits for a busy page to hand over its last edits. */
+const LONGEST_SETTLE_MS = 3000;
+
+export interface DocumentRequest {
+  readonly itemId: string;
+  readonly editable: boolean;
+  readonly query?: string;
+  readonly fresh?: boolean;
+}
+
+interface Session {
+  readonly request: DocumentRequest;
+  readonly draft: Draft;
+  /** Absent until a page is ready, and made anew when that page dies. */
+  link?: DraftLink;
+}
+
+/** Shows one item at a time in a document page, whichever of the two is ready first. */
+export class DocumentController {
+  readonly store = createDocumentStore();
+  private readonly inTurn = createSerial();
+  private page: PageChannel<DocumentPage> | undefined;
+  private look: Look | undefined;
+  private session: Session | undefined;
+
+  readonly host: DocumentHost = {
+    edited: (change) => this.session?.link?.take(change),
+    counted: (counts) => this.store.setState({ counts }),
+    found: (found) => this.store.setState({ found }),
+    moved: (position) => {
+      if (this.session) services().library.rememberPosition(this.session.request.itemId, position);
+    },
+    shortcut: (name) => {
+      if (!this.session) return;
+      const { itemId, editable } = this.session.request;
+      if (name === 'save') void services().drafts.save(itemId);
+      else if (name === 'find') this.store.setState({ finding: true });
+      else this.setMode(modeAfter(name, this.store.getState().layout.mode, editable));
+    },
+    passedLimit: (limit) => {
+      if (limit === 'previewBytes') this.arrange({ mode: 'source' });
+      tellLimit(limit);
+    },
+    copy: (text) => void attempt(() => services().device.handOff.copyText(text), "Couldn't copy"),
+    follow,
+    linkedText,
+    linkedPicture,
+  };
+
+  readonly tell: Channel<DocumentPage>['tell'] = (name, ...args) => this.page?.tell(name, ...args);
+
+  readonly ask: Channel<DocumentPage>['ask'] = (name, ...args) =>
+    this.page?.ask(name, ...args) ?? Promise.reject(new Error('The page is not ready'));
+
+  readonly attach = (page: PageChannel<DocumentPage>): void => {
+    this.page = page;
+    if (this.look) page.tell('setLook', this.look);
+    this.present();
+  };
+
+  readonly detach = (): void => {
+    this.page = undefined;
+    this.store.setState({ shown: false, finding: false });
+  };
+
+  /** Returns the call that closes the item again. */
+  open(request: DocumentRequest): () => void {
+    void this.inTurn(() => this.begin(request));
+    return () => void this.inTurn(() => this.end());
+  }
+
+  setLook(look: Look): void {
+    this.tell('setLook', (this.look = look));
+  }
+
+  arrange(change: Partial<Layout>): void {
+    const layout = { ...this.store.getState().layout, ...change };
+    this.store.setState({ layout });
+    if (this.session) this.tell('setLayout', layout);
+  }
+
+  readonly setMode = (mode: Mode): void => {
+    const item = this.session && services().library.item(this.session.request.itemId);
+    if (!item || !fileTypeOf(item).preview) return;
+    if (mode !== 'source' && !hasPreview(item)) return tellLimit('previewBytes');
+    this.page?.takeKeyboard();
+    this.arrange({ mode });
+  };
+
+  readonly focus = (): void => {
+    this.page?.takeKeyboard();
+    this.tell('focus');
+  };
+
+  /** Leaving unmounts the page, and with it any edit that is still crossing the bridge. */
+  async settle(): Promise<void> {
+    await Promise.race([this.session?.link?.settle(), delay(LONGEST_SETTLE_MS)]);
+  }
+
+  private async begin(request: DocumentRequest): Promise<void> {
+    this.store.setState(UNOPENED);
+    try {
+      this.session = { request, draft: await services().drafts.open(request.itemId) };
+    } catch (error) {
+      const failure = reasonFor(error, "It couldn't be read just now. Nothing was changed.");
+      return this.store.setState({ failure });
+    }
+    this.present();
+  }
+
+  private present(): void {
+    const { page, session } = this;
+    const item = session && services().library.item(session.request.itemId);
+    if (!page || !item) return;
+
+    const { editable, query = null, fresh = false } = session.request;
+    const resumed = session.link !== undefined;
+    const before = this.store.getState().layout;
+    const mode = resumed ? before.mode : openingMode(item, session.request, before.mode);
+    const layout = { ...before, mode };
+    const { language = 'plain', preview: format = null } = fileTypeOf(item);
+    session.link = new DraftLink(item.id, session.draft, page);
+
+    page.takeKeyboard();
+    page.tell('open', {
+      text: session.link.text,
+      language,
+      format,
+      editable,
+      layout,
+      position: item.lastPosition,
+      query: resumed ? null : query,
+      focus: fresh,
+    });
+    this.store.setState({ layout, shown: true });
+  }
+
+  private async end(): Promise<void> {
+    const { session } = this;
+    await session?.link?.settle();
+    this.session = undefined;
+    // A failed save shows on the item's row, and its text stays in memory.
+    session?.draft.close().catch(() => undefined);
+  }
+}
