@@ -24,6 +24,7 @@ const UNTRANSPILED = [
 
 const transforms = (platform) => ({
   transform: {
+    '\\.css$': '<rootDir>/test/support/styleSheet.js',
     '\\.m?[jt]sx?$': [
       'babel-jest',
       { ...babel, caller: { name: 'metro', bundler: 'metro', platform } },
