@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer, NavigationIndependentTree } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { CoveredEdges } from './CoveredEdges';
 import { showLibrary, tabsRef } from './navigate';
@@ -17,7 +17,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { noteTab, usePlaceStore } from '../stores/placeStore';
 
 // Phones have this on already. Without it a browser leaves hidden tabs in reach of the Tab key.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -7,10 +7,9 @@ import type { Item } from '@foxleaf/core/items/item';
 import { dayLabel } from '@foxleaf/core/text/dates';
 
 import { TimelineRow } from './TimelineRow';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useTabInSight } from '../../hooks/useTabInSight';
 import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
-import { usePlaceStore } from '../../stores/placeStore';
 import { useSystemStore } from '../../stores/systemStore';
 
 const GLIDE = LinearTransition.duration(280);
@@ -19,10 +18,7 @@ const GLIDE_WINDOW_MS = 1000;
 /** Cards glide for what an item's menu does to them, and not as the list loads or scrolls. */
 function useGliding(): boolean {
   const { reduceMotion } = useTheme();
-  const wide = useIsWide();
-  const inSight = usePlaceStore(
-    ({ tab, screen }) => tab === 'Library' && (wide || screen === 'Home'),
-  );
+  const inSight = useTabInSight('Library');
   const asking = useDialogStore(({ visible }) => visible) && inSight;
   const [gliding, setGliding] = useState(false);
   if (asking && !gliding) setGliding(true);
