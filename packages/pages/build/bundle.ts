@@ -3,6 +3,8 @@ import { build, type Plugin } from 'esbuild';
 export interface Bundle {
   readonly script: string;
   readonly style: string;
+  /** Every file that went in. */
+  readonly sources: readonly string[];
 }
 
 /** iOS 16.4 is SDK 57's oldest. Android's WebView updates by itself, to 119 on Android 7. */
@@ -17,10 +19,11 @@ const woff2Only: Plugin = {
 };
 
 export async function bundle(entry: string, globalName?: string): Promise<Bundle> {
-  const { outputFiles } = await build({
+  const { outputFiles, metafile } = await build({
     entryPoints: [entry],
     outdir: 'unused',
     write: false,
+    metafile: true,
     bundle: true,
     minify: true,
     format: 'iife',
@@ -31,5 +34,5 @@ export async function bundle(entry: string, globalName?: string): Promise<Bundle
   });
   const output = (ending: string): string =>
     outputFiles.find((file) => file.path.endsWith(ending))?.text ?? '';
-  return { script: output('.js'), style: output('.css') };
+  return { script: output('.js'), style: output('.css'), sources: Object.keys(metafile.inputs) };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { space } from '../theme/metrics';
+import { COLUMN_WIDTH, space } from '../theme/metrics';
 
 /** A screen's scrolling content, with side margins and a width that stays readable. */
 export function Column({ children }: { readonly children: ReactNode }): ReactElement {
@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   column: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 680,
+    maxWidth: COLUMN_WIDTH,
     paddingHorizontal: space.md,
     paddingBottom: space.lg,
   },

@@ -9,6 +9,7 @@ import { useNavigationTheme } from './useNavigationTheme';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { LicencesScreen } from '../screens/about/LicencesScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ViewerScreen } from '../screens/viewer/ViewerScreen';
@@ -73,6 +74,7 @@ export function ScreenStack(): ReactElement {
         <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

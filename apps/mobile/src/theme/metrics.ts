@@ -4,3 +4,6 @@ export const radius = { field: 10, card: 12, dialog: 16, full: 999 } as const;
 
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
+
+/** Text and cards stop growing here, however wide the window. */
+export const COLUMN_WIDTH = 680;
