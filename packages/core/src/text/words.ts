@@ -26,7 +26,7 @@ const MARKDOWN: Rules = [
     anyOf(
       /\\([!-'*-/:-@\\^-`{-~])/,
       /\\(?:[()[\]]|$)/,
-      /\]\((?:[^()\n]|\([^()\n]{0,40}\)){0,999}\)/,
+      /\]\([^()\n]{0,999}(?:\([^()\n]{0,99}\)[^()\n]{0,99}){0,4}\)/,
       /\]\[[^[\]\n]{0,200}\]/,
       /\[\^[^[\]\s]{1,80}\]/,
       /<\/?[A-Za-z][A-Za-z\d-]{0,20}(?: [^<>\n]{0,999}|\/)?>/,
@@ -43,7 +43,7 @@ const NAMING_COMMANDS =
   'begin|end|label|(?:eq|page|auto|c|C|h)?ref|(?:no)?cite[a-z]{0,6}|input|include(?:graphics)?|' +
   'usepackage|documentclass|bibliography(?:style)?|[hv]space|(?:text)?color|(?:this)?pagestyle';
 const OPTIONS = String.raw`(?:\[[^[\]\n]{0,200}\])?`;
-const GROUP = String.raw`\{(?:[^{}\n]|\{[^{}\n]{0,20}\}){0,300}\}`;
+const GROUP = String.raw`\{[^{}\n]{0,500}(?:\{[^{}\n]{0,30}\}[^{}\n]{0,30}){0,12}\}`;
 
 const LATEX: Rules = [
   [/(\\[\\%])|%.*/g, '$1'],
@@ -67,35 +67,30 @@ const LATEX: Rules = [
 
 const BODY_MARK = '\\begin{document}';
 
-/** Where the comment on a line of LaTeX begins, or the line's length when it has none. */
-export function commentStart(line: string): number {
-  for (let at = line.indexOf('%'); at >= 0; at = line.indexOf('%', at + 1)) {
-    let backslashes = 0;
-    while (line[at - backslashes - 1] === '\\') backslashes++;
-    if (backslashes % 2 === 0) return at;
-  }
-  return line.length;
-}
-
 /** Where a LaTeX document's preamble ends, or 0 when it has none. */
 export function bodyStart(text: string): number {
   for (let at = text.indexOf(BODY_MARK); at >= 0;) {
     const before = text.slice(text.lastIndexOf('\n', at) + 1, at);
-    if (commentStart(before) === before.length) return at + BODY_MARK.length;
+    if (!before.replace(/\\./g, '').includes('%')) return at + BODY_MARK.length;
     const lineEnd = text.indexOf('\n', at);
     at = lineEnd < 0 ? -1 : text.indexOf(BODY_MARK, lineEnd);
   }
   return 0;
 }
 
-const applyRules = (rules: Rules, text: string): string =>
-  rules.reduce((rest, [pattern, replacement]) => rest.replace(pattern, replacement), text);
+const RULES = new Map(Object.entries({ markdown: MARKDOWN, latex: LATEX }));
+
+function stripPassage(passage: string, language: string): string {
+  const rules = RULES.get(language) ?? [];
+  return rules.reduce((rest, [pattern, replacement]) => rest.replace(pattern, replacement), passage);
+}
+
+const bodyOf = (text: string, language: string): string =>
+  language === 'latex' ? text.slice(bodyStart(text)) : text;
 
 /** The words of a Markdown or LaTeX text without their markup. Other languages have none. */
 export function stripSyntax(text: string, language: string): string {
-  if (language === 'markdown') return applyRules(MARKDOWN, text);
-  if (language === 'latex') return applyRules(LATEX, text.slice(bodyStart(text)));
-  return text;
+  return stripPassage(bodyOf(text, language), language);
 }
 
 const HAN_AND_KANA = String.raw`\u3005-\u3007\u3041-\u3096\u309d-\u30fa\u30fc-\u30ff\u31f0-\u31ff\u3400-\u9fff\uf900-\ufaff\uff66-\uff9d`;
@@ -108,12 +103,17 @@ const WORD = new RegExp(
   'g',
 );
 
-/** Runs between whitespace, once syntax is stripped. Each Chinese or Japanese character is one. */
-export function countWords(text: string, language: string): number {
-  const prose = stripSyntax(text, language);
+/** Counts a part of a document's body, in which nothing is taken for a preamble. */
+export function countPassage(passage: string, language: string): number {
+  const prose = stripPassage(passage, language);
   let words = 0;
   while (WORD.test(prose)) words++;
   return words;
+}
+
+/** Runs between whitespace, once syntax is stripped. Each Chinese or Japanese character is one. */
+export function countWords(text: string, language: string): number {
+  return countPassage(bodyOf(text, language), language);
 }
 
 export function readMinutes(words: number, wpm: number): number {

@@ -1,0 +1,77 @@
+import { codeCommands, type Commands } from './codeCommands';
+import { blockSnippet, change, type Edit, insertSnippet, lineOrNull, selectedLines, snippet } from './edit';
+import { toggleMark } from './inline';
+import { continueList, liftFromNumber, linesToMark, nestUnderNumber } from './lists';
+import { textCommands } from './textCommands';
+import { codeFences } from '../markup/literalBlocks';
+
+const HEADING = /^#{1,6}(?: +|$)/;
+const QUOTE = /^> ?/;
+
+function outsideFences(listAid: Edit, plain: Edit): Edit {
+  return (state) => {
+    const inFence = codeFences.before(state, state.doc.lineAt(state.selection.main.from).number);
+    return (inFence ? null : listAid(state)) ?? plain(state);
+  };
+}
+
+/** Steps through three levels, then back to plain text. */
+const heading: Edit = (state) => {
+  const lines = linesToMark(state);
+  const marks = lines.map(({ text }) => HEADING.exec(text)?.[0] ?? '');
+  const level = marks[0]?.trim().length ?? 0;
+  const insert = level < 3 ? `${'#'.repeat(level + 1)} ` : '';
+  return change(
+    state,
+    lines.map(({ from }, index) => ({ from, to: from + (marks[index]?.length ?? 0), insert })),
+  );
+};
+
+const quote: Edit = (state) => {
+  const lines = selectedLines(state);
+  const isOn = lines.every(({ text }) => QUOTE.test(text));
+  return change(
+    state,
+    lines.map(({ from, text }) =>
+      isOn ? { from, to: from + (QUOTE.exec(text)?.[0].length ?? 0) } : { from, insert: '> ' },
+    ),
+  );
+};
+
+/** Marks words within a line, and fences several lines. */
+function inlineOrFenced(mark: string, fence: string): Edit {
+  const inline = toggleMark(mark);
+  return (state) => {
+    const lines = selectedLines(state);
+    const [first, last] = [lines[0], lines.at(-1)];
+    if (!first || !last || first === last) return inline(state);
+    const text = state.sliceDoc(first.from, last.to);
+    const above = lineOrNull(state, first.number - 1);
+    const below = lineOrNull(state, last.number + 1);
+    return above?.text.startsWith(fence) && below?.text === fence
+      ? insertSnippet(state, ['', text, ''], { from: above.from, to: below.to })
+      : insertSnippet(state, [`${fence}\n`, text, `\n${fence}`], { from: first.from, to: last.to });
+  };
+}
+
+const image = snippet((description, file) => {
+  if (!file) return [`![${description}](`, 'url', ')'];
+  const label = description || file.replace(/\.\w+$|[[\]]/g, '');
+  return [`![${label}](${/[\s()]/.test(file) ? `<${file}>` : file})`, '', ''];
+});
+
+export const markdownCommands: Commands = {
+  ...textCommands,
+  enter: outsideFences(continueList, codeCommands.enter),
+  indent: outsideFences(nestUnderNumber, codeCommands.indent),
+  outdent: outsideFences(liftFromNumber, codeCommands.outdent),
+  heading,
+  bold: toggleMark('**'),
+  italic: toggleMark('*'),
+  strike: toggleMark('~~'),
+  code: inlineOrFenced('`', '```'),
+  math: inlineOrFenced('$', '$$'),
+  quote,
+  image,
+  table: blockSnippet(['| ', 'Column', ' | Column |\n| ------ | ------ |\n|        |        |']),
+};
