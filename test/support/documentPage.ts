@@ -30,7 +30,16 @@ export async function connectPage(page, name, host = {}) {
   return channel;
 }
 
-const NOTICES = ['edited', 'counted', 'moved', 'found', 'shortcut', 'follow', 'copy'];
+const NOTICES = [
+  'edited',
+  'counted',
+  'moved',
+  'found',
+  'shortcut',
+  'passedLimit',
+  'follow',
+  'copy',
+];
 
 /**
  * Opens text in the document page. `heard` collects what the page tells the app, and `linked`

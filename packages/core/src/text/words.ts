@@ -82,7 +82,10 @@ const RULES = new Map(Object.entries({ markdown: MARKDOWN, latex: LATEX }));
 
 function stripPassage(passage: string, language: string): string {
   const rules = RULES.get(language) ?? [];
-  return rules.reduce((rest, [pattern, replacement]) => rest.replace(pattern, replacement), passage);
+  return rules.reduce(
+    (rest, [pattern, replacement]) => rest.replace(pattern, replacement),
+    passage,
+  );
 }
 
 const bodyOf = (text: string, language: string): string =>

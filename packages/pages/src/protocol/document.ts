@@ -23,6 +23,8 @@ export interface Layout {
 export interface OpenDocument {
   /** With LF line ends. */
   readonly text: string;
+  /** The file is saved with CRLF line ends, which count towards its size limit. */
+  readonly crlf?: boolean;
   /** From the table of file types. `markdown`, `latex` and `text` are prose; the rest is code. */
   readonly language: string;
   readonly format: PreviewFormat | null;
@@ -84,6 +86,8 @@ export interface DocumentHost {
   moved(position: number): void;
   found(status: FindStatus): void;
   shortcut(name: Shortcut): void;
+  /** An edit was refused for its size, or the source shows alone because the text is too long. */
+  passedLimit(limit: 'editableBytes' | 'previewBytes'): void;
   /** A tapped link that leads out of the document: an address or a reference. */
   follow(target: string): void;
   copy(text: string): void;

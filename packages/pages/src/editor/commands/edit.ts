@@ -21,7 +21,8 @@ export function change(
   const { anchor, head } = state.selection.main;
   return state.update({
     changes,
-    selection: selection ?? EditorSelection.single(changes.mapPos(anchor, 1), changes.mapPos(head, 1)),
+    selection:
+      selection ?? EditorSelection.single(changes.mapPos(anchor, 1), changes.mapPos(head, 1)),
     scrollIntoView: true,
     userEvent: 'input',
   });

@@ -31,7 +31,9 @@ function styledAround(state: EditorState, { from, to }: Span, style: Style): Spa
   const filler = from === to ? 'x' : '';
   const cut = to - line.from;
   const place = (at: number): number => line.from + (at > cut ? at - filler.length : at);
-  for (const [start, end] of style.insides(line.text.slice(0, cut) + filler + line.text.slice(cut))) {
+  for (const [start, end] of style.insides(
+    line.text.slice(0, cut) + filler + line.text.slice(cut),
+  )) {
     const holds =
       start - style.open.length <= from - line.from &&
       cut + filler.length <= end + style.close.length;
@@ -86,7 +88,8 @@ function toggle(style: Style): Edit {
 
 /** Toggles a mark that stands on both sides of its text, such as `**`. */
 export function toggleMark(mark: string): Edit {
-  const runs = new RegExp(String.raw`\\.|([${mark.charAt(0)}]+)`, 'g');
+  // A backslash escapes any mark but the one that ends a code span.
+  const runs = mark === '`' ? /(`+)/g : new RegExp(String.raw`\\.|([${mark.charAt(0)}]+)`, 'g');
   // Three stars are both bold and italic, and two are only bold.
   const carries = (run: string): boolean =>
     mark.length === 1 ? run.length % 2 === 1 : run.length >= mark.length;

@@ -19,11 +19,17 @@ function currentItem(state: EditorState): ListLine | null {
 }
 
 /** Gives an item other marks, and keeps the cursor in its text. */
-function remark(state: EditorState, item: ListLine, insert: string): Transaction {
+function remark(
+  state: EditorState,
+  item: ListLine,
+  insert: string,
+  follows?: ListLine,
+): Transaction {
   const { from } = item.line;
   const to = textStart(item);
   const anchor = from + insert.length + Math.max(0, state.selection.main.head - to);
-  return change(state, { from, to, insert }, { anchor });
+  const renumbering = follows ? renumberBelow(state.doc, follows) : [];
+  return change(state, [{ from, to, insert }, renumbering], { anchor });
 }
 
 /** Enter: starts the next item. On an empty one it ends the list, back into its parent if nested. */
@@ -33,8 +39,8 @@ export const continueList: Edit = (state) => {
   if (!item || from < textStart(item)) return null;
   if (textStart(item) === item.line.to) {
     const parent = itemAbove(state.doc, item.line, item.depth - 1);
-    const quotes = /^.*> ?/.exec(item.lead)?.[0] ?? '';
-    return remark(state, item, parent ? parent.lead + nextMarker(parent) : quotes);
+    if (!parent) return remark(state, item, /^.*> ?/.exec(item.lead)?.[0] ?? '');
+    return remark(state, item, parent.lead + nextMarker(parent), parent);
   }
   const insert = `\n${item.lead}${nextMarker(item)}`;
   const spaces = item.line.text.slice(to - item.line.from).search(/[^ ]|$/);
@@ -60,7 +66,7 @@ export const liftFromNumber: Edit = (state) => {
   const item = currentItem(state);
   const parent = item && itemAbove(state.doc, item.line, item.depth - 1);
   if (!item || !parent?.number) return null;
-  return remark(state, item, parent.lead + numberedAfter(item, parent.number));
+  return remark(state, item, parent.lead + numberedAfter(item, parent.number), parent);
 };
 
 /** Blank lines among others are passed over. */

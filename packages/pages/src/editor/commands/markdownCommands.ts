@@ -1,5 +1,13 @@
 import { codeCommands, type Commands } from './codeCommands';
-import { blockSnippet, change, type Edit, insertSnippet, lineOrNull, selectedLines, snippet } from './edit';
+import {
+  blockSnippet,
+  change,
+  type Edit,
+  insertSnippet,
+  lineOrNull,
+  selectedLines,
+  snippet,
+} from './edit';
 import { toggleMark } from './inline';
 import { continueList, liftFromNumber, linesToMark, nestUnderNumber } from './lists';
 import { textCommands } from './textCommands';

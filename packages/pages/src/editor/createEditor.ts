@@ -1,0 +1,59 @@
+import { history } from '@codemirror/commands';
+import { Compartment, EditorState, type Extension, Text } from '@codemirror/state';
+import { EditorView, placeholder } from '@codemirror/view';
+
+import { editingKeys, runEdit } from './keys';
+import { matchMarks } from './matchMarks';
+import { keepCursorInView } from './place';
+import { syntaxOf } from './syntaxes';
+import { editorTheme } from './theme';
+import type { CommandName } from '../protocol/commands';
+import type { OpenDocument } from '../protocol/document';
+
+export interface Editor {
+  readonly view: EditorView;
+  run(command: CommandName, argument?: string): void;
+  setWrap(wrap: boolean): void;
+}
+
+const wrapping = new Compartment();
+const NO_WRAPPING: Extension = [];
+const wrappingFor = (wrap: boolean): Extension => (wrap ? EditorView.lineWrapping : NO_WRAPPING);
+
+const readOnly = [
+  EditorState.readOnly.of(true),
+  EditorView.editable.of(false),
+  EditorView.contentAttributes.of({ tabindex: '0' }),
+];
+
+export function createEditor(
+  parent: HTMLElement,
+  { text, language, editable, layout, position }: OpenDocument,
+  extensions: Extension,
+): Editor {
+  const { commands, extension } = syntaxOf(language);
+  const view = new EditorView({
+    parent,
+    doc: Text.of(text.split('\n')),
+    selection: { anchor: position },
+    extensions: [
+      editorTheme,
+      EditorView.contentAttributes.of({ 'aria-label': 'Document text' }),
+      EditorView.cursorScrollMargin.of(24),
+      editable ? [history(), editingKeys(commands), placeholder('Start writing…')] : readOnly,
+      wrapping.of(wrappingFor(layout.wrap)),
+      keepCursorInView,
+      matchMarks,
+      extensions,
+      extension,
+    ],
+  });
+  return {
+    view,
+    run: (command, argument) => void runEdit(view, commands[command], argument),
+    setWrap(wrap) {
+      if (wrapping.get(view.state) === wrappingFor(wrap)) return;
+      view.dispatch({ effects: wrapping.reconfigure(wrappingFor(wrap)) });
+    },
+  };
+}

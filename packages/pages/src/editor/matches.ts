@@ -1,0 +1,100 @@
+import {
+  type EditorState,
+  StateEffect,
+  StateField,
+  type Text,
+  type Transaction,
+} from '@codemirror/state';
+
+import { editedSpan } from './editedSpan';
+import type { FindStatus } from '../protocol/document';
+
+interface Matches {
+  readonly query: string;
+  /** In order. Each match is as long as the query. */
+  readonly starts: readonly number[];
+}
+
+const NONE: Matches = { query: '', starts: [] };
+
+export const setQuery = StateEffect.define<string>();
+
+/** Only letter case is ignored, since what is found here can be replaced. */
+function scan(doc: Text, query: string, from: number, to: number): number[] {
+  const pattern = new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'giu');
+  const text = doc.sliceString(from, to);
+  const starts: number[] = [];
+  while (pattern.test(text)) starts.push(from + pattern.lastIndex - query.length);
+  return starts;
+}
+
+/** The index of the first match that starts at or after a position. */
+export function firstFrom(starts: readonly number[], position: number): number {
+  let low = 0;
+  for (let high = starts.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if ((starts[middle] ?? 0) < position) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function rescanEdited({ query, starts }: Matches, { changes, newDoc }: Transaction): Matches {
+  const span = editedSpan(changes);
+  const shift = span.newTo - span.oldTo;
+  const [from, to] = query.includes('\n')
+    ? [0, newDoc.length]
+    : [newDoc.lineAt(span.from).from, newDoc.lineAt(span.newTo).to];
+  const above = starts.slice(0, firstFrom(starts, from));
+  const below = starts.slice(firstFrom(starts, to - shift)).map((start) => start + shift);
+  return { query, starts: above.concat(scan(newDoc, query, from, to), below) };
+}
+
+export const matches = StateField.define<Matches>({
+  create: () => NONE,
+  update(found, transaction) {
+    const { effects, newDoc, docChanged } = transaction;
+    for (const effect of effects) {
+      if (!effect.is(setQuery)) continue;
+      const query = effect.value;
+      return query ? { query, starts: scan(newDoc, query, 0, newDoc.length) } : NONE;
+    }
+    return found.query && docChanged ? rescanEdited(found, transaction) : found;
+  },
+});
+
+/** The current match is the one that is selected. */
+export function findStatus(state: EditorState): FindStatus {
+  const { query, starts } = state.field(matches);
+  const { from, to } = state.selection.main;
+  const index = firstFrom(starts, from);
+  const isSelected = starts[index] === from && to - from === query.length;
+  return { current: isSelected ? index + 1 : 0, total: starts.length };
+}
+
+/** Selects the first match from a position on, or the last one before it, going round the ends. */
+export function selectMatch(
+  state: EditorState,
+  position: number,
+  direction: 1 | -1,
+): Transaction | null {
+  const { query, starts } = state.field(matches);
+  const anchor = starts.at((firstFrom(starts, position) - Number(direction < 0)) % starts.length);
+  if (anchor === undefined) return null;
+  return state.update({ selection: { anchor, head: anchor + query.length } });
+}
+
+export function replaceMatches(
+  state: EditorState,
+  replacement: string,
+  which: 'current' | 'all',
+): Transaction | null {
+  const { query, starts } = state.field(matches);
+  if (which === 'current' && !findStatus(state).current) return null;
+  const insert = state.toText(replacement);
+  const spec =
+    which === 'current'
+      ? state.replaceSelection(insert)
+      : { changes: starts.map((from) => ({ from, to: from + query.length, insert })) };
+  return state.update(spec, { userEvent: 'input.replace' });
+}
