@@ -13,7 +13,7 @@ export function runEdit(view: EditorView, edit: Edit | undefined, argument?: str
 
 /** Android keyboards can send Enter as text, alone or after the word that it commits. */
 function enterAsText({ enter }: Commands): Extension {
-  return EditorView.inputHandler.of((view, from, to, text) => {
+  function handle(view: EditorView, from: number, to: number, text: string): boolean {
     const word = /^(.*)\n$/.exec(text)?.[1];
     if (word === undefined) return false;
     view.dispatch({
@@ -22,7 +22,18 @@ function enterAsText({ enter }: Commands): Extension {
       userEvent: 'input.type',
     });
     return runEdit(view, enter);
-  });
+  }
+  return [
+    EditorView.inputHandler.of(handle),
+    // Left to itself, Chromium doubles a newline that is typed as text at the end of a line.
+    EditorView.domEventHandlers({
+      beforeinput({ inputType, data, cancelable }, view) {
+        const { from, to } = view.state.selection.main;
+        const isPlain = inputType === 'insertText' && cancelable && !view.compositionStarted;
+        return isPlain && handle(view, from, to, data ?? '');
+      },
+    }),
+  ];
 }
 
 /** Escape and then Tab moves the focus on, which CodeMirror sees to. */
