@@ -94,7 +94,9 @@ export function openDocument(
   }
 
   if (query && spread.mode === 'preview') spread.preview()?.find(query, hit?.from ?? 0);
-  if (opened.focus) focus();
+  // The page always takes the keys, but the soft keyboard opens only when it was asked for.
+  if (opened.focus || !editable) focus();
+  else panes.frame.focus();
 
   return {
     find: finder.find,

@@ -9,10 +9,12 @@ import { markdownCommands } from './commands/markdownCommands';
 import { textCommands } from './commands/textCommands';
 import { directionPerLine } from './direction';
 import { loadLanguage } from './highlight';
+import { latexCompletion } from './latex/completion';
 import { markupColouring } from './markup/colouring';
 import { LATEX_RULES } from './markup/latexRules';
 import { codeFences, verbatimBlocks } from './markup/literalBlocks';
 import { MARKDOWN_RULES } from './markup/markdownRules';
+import { suggestions } from './suggestions';
 
 interface Syntax {
   readonly commands: Commands;
@@ -38,7 +40,11 @@ const PROSE = new Map<string, Syntax>(
     },
     latex: {
       commands: latexCommands,
-      extension: [prose, markupColouring(LATEX_RULES, verbatimBlocks)],
+      extension: [
+        prose,
+        markupColouring(LATEX_RULES, verbatimBlocks),
+        suggestions(latexCompletion),
+      ],
     },
   }),
 );
