@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { isFinished } from '@foxleaf/core/importing/createImporter';
 
@@ -28,10 +27,11 @@ export function ImportScreen(): ReactElement {
         <AppText variant="label" tone="softInk" aria-live="polite" style={styles.summary}>
           {`${imported} of ${jobs.length} imported`}
         </AppText>
-        <FlashList
+        <FlatList
           data={jobs}
           keyExtractor={({ id }) => id}
           renderItem={renderJob}
+          windowSize={5}
           contentContainerStyle={styles.list}
         />
         <Button
