@@ -12,7 +12,6 @@ const UNTRANSPILED = [
   '@react-navigation',
   '@?expo',
   '@exodus/bytes',
-  '@shopify/flash-list',
   'gemoji',
   'github-slugger',
   'jschardet',

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { UIManager } from 'react-native';
 
 // Hermes has no Buffer. On seeing one, @exodus/bytes would take Expo's TextDecoder for Node's.
 const nodeBuffer = Buffer;
@@ -6,7 +7,14 @@ globalThis.Buffer = undefined;
 jest.requireActual('../../apps/mobile/src/device/textDecoder');
 globalThis.Buffer = nodeBuffer;
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets/src/mock'),
+  // An animation ends in its own time, so no test can wrap what follows from that in `act`.
+  scheduleOnRN: (task, ...args) =>
+    queueMicrotask(() => {
+      jest.requireActual('@testing-library/react-native').act(() => void task(...args));
+    }),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -15,13 +23,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// FlashList's own Jest set-up swaps the list for an export that this version does not have.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(900),
-    measureFirstChildLayout: box(900),
-    measureItemLayout: box(100),
-  };
-});
+// react-native-screens checks that its native view is linked.
+const { getViewManagerConfig } = UIManager;
+UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : getViewManagerConfig(name));
