@@ -112,7 +112,7 @@ export class Catalogue {
 
   private decode(id: string, bytes: Uint8Array, current: boolean): Content {
     const content = decodeContent(bytes);
-    if (current && !this.stale.has(id)) this.cache.offer(id, content, bytes.length);
+    if (current && !this.stale.has(id)) this.cache.offer(id, content);
     return content;
   }
 

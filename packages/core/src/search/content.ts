@@ -1,33 +1,23 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { SOFT_GAP, SOFT_HYPHEN } from './readers';
+import { sign, signatureLength } from './signature';
 import type { Pace } from '../async/pacing';
-import { Folding, type Span } from '../text/fold';
+import { Folding } from '../text/fold';
 
 /** An item's folded text, ready to be scanned. */
 export interface Content {
   readonly text: string;
-  /** Where an extracted text had a soft hyphen or a soft gap. */
-  readonly breaks: ReadonlySet<number> | null;
+  readonly signature: Uint8Array;
+  /** Where an extracted text had a soft hyphen or a soft gap, in order. */
+  readonly breaks: Int32Array | null;
+  /** Bytes of memory. */
+  readonly size: number;
 }
 
 const BREAK = new RegExp(`[${SOFT_HYPHEN}${SOFT_GAP}](?<=\\S.)(?=\\S)`, 'g');
 /** Folding drops both, so a character that no text uses carries them through. */
 const CARRIER = '\uffff';
-
-/** The form that a shard holds: the folded text in UTF-8, with a soft hyphen at each break. */
-export async function encodeContent(
-  text: string,
-  extracted: boolean,
-  pace: Pace,
-): Promise<Uint8Array> {
-  const folding = new Folding(extracted ? text.replace(BREAK, CARRIER) : text);
-  const pieces: Uint8Array[] = [];
-  for (let piece; (piece = folding.nextPiece()) !== null; await pace()) {
-    pieces.push(utf8fromStringLoose(extracted ? piece.replaceAll(CARRIER, SOFT_HYPHEN) : piece));
-  }
-  return joinBytes(pieces);
-}
 
 export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
   const joined = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
@@ -39,42 +29,39 @@ export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
   return joined;
 }
 
+/** The form that a shard holds: the number of breaks, the breaks, the signature, and the text. */
+export async function encodeContent(
+  source: string,
+  extracted: boolean,
+  pace: Pace,
+): Promise<Uint8Array> {
+  const folding = new Folding(extracted ? source.replace(BREAK, CARRIER) : source);
+  const pieces: Uint8Array[] = [];
+  const breaks: number[] = [];
+  let length = 0;
+  for (let piece; (piece = folding.nextPiece()) !== null; await pace()) {
+    const stretches = extracted ? piece.split(CARRIER) : [piece];
+    for (const stretch of stretches) breaks.push((length += stretch.length));
+    breaks.pop();
+    pieces.push(utf8fromStringLoose(stretches.join('')));
+  }
+  const head = new Uint8Array(Int32Array.from([breaks.length].concat(breaks)).buffer);
+  const text = joinBytes(pieces);
+  return joinBytes([head, await sign(text, pace), text]);
+}
+
+/** The result shares no memory with `bytes`, which may be part of a whole shard. */
 export function decodeContent(bytes: Uint8Array): Content {
-  const text = utf8toStringLoose(bytes);
-  if (text.length === bytes.length || !text.includes(SOFT_HYPHEN)) return { text, breaks: null };
-  const stretches = text.split(SOFT_HYPHEN);
-  let end = 0;
-  const breaks = new Set(stretches.slice(0, -1).map(({ length }) => (end += length)));
-  return { text: stretches.join(''), breaks };
-}
-
-export interface Occurrences {
-  readonly count: number;
-  readonly first: Span;
-}
-
-/** Where a needle that starts at `from` ends, if a break may stand for its hyphen or space. Else -1. */
-function endAcrossBreaks({ text, breaks }: Content, needle: string, from: number): number {
-  let at = from;
-  for (let read = 0; read < needle.length; read++) {
-    const wanted = needle[read];
-    if (text[at] === wanted) at++;
-    else if ((wanted !== '-' && wanted !== ' ') || !breaks?.has(at)) return -1;
-  }
-  return at;
-}
-
-/** Counts matches that do not overlap. Null when there is none. */
-export function occurrences(content: Content, needle: string): Occurrences | null {
-  const { text, breaks } = content;
-  const leadLength = breaks ? needle.slice(1).search(/[- ]/) + 1 : 0;
-  const lead = leadLength > 0 ? needle.slice(0, leadLength) : needle;
-  let first: Span | null = null;
-  let count = 0;
-  for (let from = text.indexOf(lead), to; from >= 0; from = text.indexOf(lead, to)) {
-    to = leadLength > 0 ? endAcrossBreaks(content, needle, from) : from + lead.length;
-    if (to < 0) to = from + 1;
-    else if (count++ === 0) first = { from, to };
-  }
-  return first && { count, first };
+  const copy = (from: number, to: number) => new Uint8Array(bytes.subarray(from, to));
+  const [breakCount = 0] = new Int32Array(copy(0, 4).buffer);
+  const headEnd = 4 + 4 * breakCount;
+  const textStart = headEnd + signatureLength(bytes.length - headEnd);
+  const text = utf8toStringLoose(bytes.subarray(textStart));
+  const isAscii = text.length === bytes.length - textStart;
+  return {
+    text,
+    signature: copy(headEnd, textStart),
+    breaks: breakCount > 0 ? new Int32Array(copy(4, headEnd).buffer) : null,
+    size: textStart + text.length * (isAscii ? 1 : 2),
+  };
 }

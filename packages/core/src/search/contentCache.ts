@@ -1,15 +1,14 @@
 import type { Content } from './content';
 
-/** Roughly what an entry, and a word break, take in memory. */
-const ENTRY_BYTES = 800;
-const BREAK_BYTES = 24;
+/** Roughly what an item takes in memory besides its content. */
+const ENTRY_BYTES = 1200;
 
 /**
  * The contents that fit in memory. Nothing is pushed out to make room: a search reads every text
  * once, so whatever it pushed out would be what the next search needs first.
  */
 export class ContentCache {
-  readonly contents = new Map<string, Content & { readonly size: number }>();
+  readonly contents = new Map<string, Content>();
   private used = 0;
 
   constructor(
@@ -17,14 +16,11 @@ export class ContentCache {
     private readonly entries: { readonly size: number },
   ) {}
 
-  offer(id: string, content: Content, encodedLength: number): void {
+  offer(id: string, content: Content): void {
     this.remove(id);
-    const { text, breaks } = content;
-    const bytesPerCharacter = text.length === encodedLength ? 1 : 2;
-    const size = text.length * bytesPerCharacter + (breaks?.size ?? 0) * BREAK_BYTES;
-    if (this.used + size + this.entries.size * ENTRY_BYTES > this.capacity) return;
-    this.contents.set(id, { text, breaks, size });
-    this.used += size;
+    if (this.used + content.size + this.entries.size * ENTRY_BYTES > this.capacity) return;
+    this.contents.set(id, content);
+    this.used += content.size;
   }
 
   remove(id: string): void {

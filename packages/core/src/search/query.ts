@@ -1,6 +1,7 @@
 import type { Catalogue } from './catalogue';
-import { type Content, occurrences } from './content';
+import type { Content } from './content';
 import { hasText, nameLowerOf, type SearchIndexEntry } from './entry';
+import { createMatcher, type Matcher } from './matcher';
 import type { Hit, Results, SearchOptions } from './searchIndex';
 import { createPacer } from '../async/pacing';
 import { fileTypeOf } from '../items/fileTypes';
@@ -27,6 +28,7 @@ export class Query {
   private readonly unindexed: Item[] = [];
   private readonly pace = createPacer();
   private readonly needle: string;
+  private readonly match: Matcher;
   private unsearched = 0;
   private waiting = 0;
   private progressDue = Date.now() + FIRST_PROGRESS_MS;
@@ -37,6 +39,7 @@ export class Query {
     private readonly options: SearchOptions,
   ) {
     this.needle = fold(query).trim();
+    this.match = createMatcher(this.needle);
   }
 
   /** True when the search had to index something. */
@@ -107,11 +110,16 @@ export class Query {
 
   private scan(item: Item, content: Content | null): number {
     this.unsearched--;
-    const { query, needle } = this;
-    const found = content && occurrences(content, needle);
+    const found = content && this.match(content);
     if (!found) return 0;
     const { count, first } = found;
-    this.hits.set(item.id, { item, query, inName: this.hits.has(item.id), count, first });
+    this.hits.set(item.id, {
+      item,
+      query: this.query,
+      inName: this.hits.has(item.id),
+      count,
+      first,
+    });
     return count;
   }
 

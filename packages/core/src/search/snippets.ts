@@ -27,14 +27,21 @@ async function unfold(text: string, span: Span, pace: Pace): Promise<Span | null
 }
 
 /** The index holds only folded text, so a snippet comes from the file itself, when it is asked for. */
-export function createSnippets({ library, entries }: Catalogue): SearchIndex['snippet'] {
+export function createSnippets(catalogue: Catalogue): SearchIndex['snippet'] {
+  const { library, entries } = catalogue;
   const remembered = new Map<string, Snippet>();
   const inTurn = createSerial();
   const pace = createPacer();
 
   async function fromPages({ item, query }: Hit, first: Span): Promise<Snippet | null> {
     const text = await readExtracted(library.storage, item, entries.get(item.id) ?? {});
-    const span = text && (await unfold(text, first, pace));
+    if (text === null) {
+      // Which puts the file back in line for extraction.
+      catalogue.markStale(item.id);
+      await catalogue.refresh(item.id, pace);
+      return null;
+    }
+    const span = await unfold(text, first, pace);
     if (!span) return null;
     const page = text.slice(0, span.from).split(PAGE_BREAK).length - 1;
     return { ...snippetAround(text, span, query), page };

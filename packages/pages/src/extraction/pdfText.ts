@@ -59,6 +59,9 @@ const CJK_GAP = new RegExp(String.raw`\s(?:(?<=${CJK}\s)|(?=${CJK}))`, 'gu');
 /** After these Arabic letters, which join no next letter, kerning looks like a space. */
 const ARABIC_GAP = / (?<=[\u062f-\u0632\u0624\u0648] )(?=[\u0621-\u064a])/g;
 
+/** The row of dots in a table of contents, which would fill a whole snippet. */
+const DOT_LEADER = /\.(?: ?\.){5,}/g;
+
 const LINE_END_HYPHEN = /[-‐\xad](?<=([\p{L}\p{M}\d]).)\n(?=([\p{L}\d]))/gu;
 
 /** In `Navier-Stokes` or `COVID-19` the hyphen is surely the author's. Elsewhere none can tell. */
@@ -82,6 +85,7 @@ export function pdfPageText(runs: readonly TextRun[]): string {
       `${letter.replace('ı', 'i')}${ACCENTS[accent]}`.normalize(),
     )
     .replace(LINE_END_HYPHEN, (_, before: string, after: string) => hyphenBetween(before, after))
+    .replace(DOT_LEADER, '…')
     .replace(CJK_GAP, SOFT_GAP)
     .replace(ARABIC_GAP, SOFT_GAP);
 }

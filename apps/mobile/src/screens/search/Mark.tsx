@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import { shownNameOf } from '@foxleaf/core/items/item';
 import type { Hit } from '@foxleaf/core/search/searchIndex';
+import { endOf } from '@foxleaf/core/text/excerpt';
 import { findMatches } from '@foxleaf/core/text/fold';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -20,12 +21,20 @@ export function Mark({ children }: { readonly children: string }): ReactElement 
   );
 }
 
+/** About what a card's one line of title holds. A later hit costs the name its start. */
+const SHOWN_LENGTH = 28;
+
 export function MarkedName({ hit }: { readonly hit: Hit }): ReactNode {
   const name = shownNameOf(hit.item);
   const parts: ReactNode[] = [];
   let end = 0;
   for (const { from, to } of findMatches(name, hit.query)) {
-    parts.push(name.slice(end, from), <Mark key={from}>{name.slice(from, to)}</Mark>);
+    const gap = name.slice(end, from);
+    const outOfSight = end === 0 && to > SHOWN_LENGTH;
+    parts.push(
+      outOfSight ? endOf(gap, SHOWN_LENGTH / 2) : gap,
+      <Mark key={from}>{name.slice(from, to)}</Mark>,
+    );
     end = to;
   }
   return [...parts, name.slice(end)];

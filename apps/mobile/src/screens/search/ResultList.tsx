@@ -40,7 +40,8 @@ export function ResultList({ rows }: { readonly rows: readonly ResultRow[] }): R
       data={rows}
       keyExtractor={keyOf}
       renderItem={drawRow}
-      initialNumToRender={8}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
