@@ -5,12 +5,12 @@ import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import { gone } from './itemList';
 import { markChange } from './journal';
-import type { Library, StoredText } from './library';
+import type { DecodedText, Library, StoredText } from './library';
 import type { ListWriter } from './listWriter';
 import type { Shelf } from './shelf';
 import type { Snapshots } from './snapshots';
 import { explainFailedWrite, sizeOf, writeAtomically } from '../storage/writing';
-import { decodeText } from '../text/decode';
+import { decodeText, encodingOf } from '../text/decode';
 import { sizeLabel } from '../text/labels';
 import { toFileText, toStoredText } from '../text/lineEnds';
 
@@ -35,7 +35,7 @@ export function contentCalls(
     return shelf.fileTurns.run(item.storagePath, () => task(stillHere(item)));
   }
 
-  async function readText(id: string, maxBytes?: number): Promise<StoredText> {
+  async function readText(id: string, maxBytes?: number, known?: string): Promise<DecodedText> {
     const [item, bytes] = await inTurn(id, async (item) => {
       if (Math.min(item.sizeBytes, maxBytes ?? Infinity) > LIMITS.editableBytes) {
         throw new Refusal(
@@ -46,7 +46,8 @@ export function contentCalls(
         maxBytes === undefined ? undefined : { start: 0, length: maxBytes + LONGEST_CHARACTER };
       return [item, await storage.read(item.storagePath, range)] as const;
     });
-    return toStoredText(decodeText(bytes, { maxBytes, isUtf8: item.kind !== 'imported' }));
+    const encoding = known ?? (item.kind === 'imported' ? encodingOf(bytes) : 'utf-8');
+    return { ...toStoredText(decodeText(bytes, { maxBytes, encoding })), encoding };
   }
 
   async function save(before: Item, content: StoredText): Promise<void> {

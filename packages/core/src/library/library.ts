@@ -10,6 +10,11 @@ export interface StoredText {
   readonly lineEnd: '\n' | '\r\n' | '\r';
 }
 
+export interface DecodedText extends StoredText {
+  /** Handed to a later read of the same content, it spares detecting it again. */
+  readonly encoding: string;
+}
+
 /** A finished copy in scratch space, about to become an imported item. */
 export interface ArrivedFile {
   readonly path: string;
@@ -77,7 +82,7 @@ export interface Library {
   changeSettings(change: Partial<Settings>): Promise<void>;
 
   /** With `maxBytes`, only the start of the file is read. */
-  readText(id: string, maxBytes?: number): Promise<StoredText>;
+  readText(id: string, maxBytes?: number, encoding?: string): Promise<DecodedText>;
   saveText(id: string, content: StoredText): Promise<void>;
   rememberPosition(id: string, position: number): void;
 

@@ -36,11 +36,12 @@ async function countInSlices(text: string, language: string, pace: Pace): Promis
 async function digestText(library: Library, item: Item, bare: SearchIndexEntry, pace: Pace) {
   const { language = 'plain', filter } = fileTypeOf(item);
   const whole = item.sizeBytes <= LIMITS.indexedBytes;
-  const { text } = await library.readText(item.id, LIMITS.indexedBytes);
+  const { text, encoding } = await library.readText(item.id, LIMITS.indexedBytes);
   const counted =
     item.kind === 'imported' ? '' : whole ? text : (await library.readText(item.id)).text;
   const entry: SearchIndexEntry = {
     ...bare,
+    encoding,
     coverage: whole ? 'whole' : 'start',
     words: await countInSlices(counted, language, pace),
     excerpt: filter === 'notes' ? excerptOf(text, language, item.name) : '',

@@ -27,6 +27,7 @@ export interface SearchIndexEntry extends ItemSummary {
   readonly indexedAt: number;
   /** Names the content that this entry was made from. */
   readonly stamp: string;
+  readonly encoding?: string;
   /** Extractions that were started. */
   readonly attempts?: number;
   /** The checksum of the extracted text's file. */

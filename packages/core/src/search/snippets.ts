@@ -10,8 +10,7 @@ import { LIMITS } from '../limits';
 import { fold, Folding, type Span } from '../text/fold';
 
 const REMEMBERED = 300;
-/** Most first hits lie near the start, where a short read spares decoding a long file. */
-const OPENING_BYTES = 32 * 1024;
+const CONTEXT_BYTES = 8 * 1024;
 
 /** Hits with equal keys have equal snippets. */
 export const snippetKey = ({ item, query }: Hit): string => `${stampOf(item)} ${query}`;
@@ -48,7 +47,7 @@ export function createSnippets(catalogue: Catalogue): SearchIndex['snippet'] {
   }
 
   async function fromText({ item, query }: Hit, first: Span, bytes: number) {
-    const { text } = await library.readText(item.id, bytes);
+    const { text } = await library.readText(item.id, bytes, entries.get(item.id)?.encoding);
     const span = await unfold(text, first, pace);
     const holds = span && fold(text.slice(span.from, span.to)).includes(fold(query).trim());
     return holds ? { ...snippetAround(text, span, query), page: null } : null;
@@ -58,8 +57,9 @@ export function createSnippets(catalogue: Catalogue): SearchIndex['snippet'] {
     const { item, first } = hit;
     if (!first) return null;
     if (readerFor(item)) return fromPages(hit, first);
-    const early = first.to * 4 < OPENING_BYTES ? await fromText(hit, first, OPENING_BYTES) : null;
-    return early ?? fromText(hit, first, LIMITS.indexedBytes);
+    // Enough to hold the hit, unless the text before it is mostly whitespace.
+    const likely = Math.min(4 * first.to + CONTEXT_BYTES, LIMITS.indexedBytes);
+    return (await fromText(hit, first, likely)) ?? fromText(hit, first, LIMITS.indexedBytes);
   }
 
   return async (hit, signal) => {

@@ -12,28 +12,27 @@ const WEB_NAMES: Partial<Record<string, string>> = {
 const NEVER = ['utf-7', 'hz', 'iso2022_kr', 'utf-16-be', 'utf-16-le'];
 
 interface DecodeOptions {
-  /** The app wrote these bytes, so there is nothing to detect. */
-  readonly isUtf8?: boolean;
+  /** When it is known already. Detecting it is slow without a JIT. */
+  readonly encoding?: string;
   /** Decodes only the characters that fit. A few bytes beyond it help to tell the encoding. */
   readonly maxBytes?: number;
 }
 
-function encodingOf(bytes: Uint8Array): string | null {
+export function encodingOf(bytes: Uint8Array): string {
   const { encoding } = chardet.detect(bytes, {
     maxBytes: Math.max(bytes.length, 1),
     encodingEra: chardet.EncodingEra.MODERN_WEB,
     excludeEncodings: NEVER,
     preferSuperset: true,
   });
-  return encoding && normalizeEncoding(WEB_NAMES[encoding.toUpperCase()] ?? encoding);
+  return (encoding && normalizeEncoding(WEB_NAMES[encoding.toUpperCase()] ?? encoding)) || 'utf-8';
 }
 
 /** Drops a byte-order mark, and leaves line ends as they are. */
 export function decodeText(
   bytes: Uint8Array,
-  { isUtf8 = false, maxBytes = bytes.length }: DecodeOptions = {},
+  { encoding = encodingOf(bytes), maxBytes = bytes.length }: DecodeOptions = {},
 ): string {
-  const encoding = (!isUtf8 && encodingOf(bytes)) || 'utf-8';
   const text = legacyHookDecode(bytes.subarray(0, maxBytes), encoding);
   return maxBytes < bytes.length && text.endsWith('\ufffd') ? text.slice(0, -1) : text;
 }
