@@ -27,17 +27,18 @@ export class Survey {
   readonly footnotes = new Map<string, { number: number; citations: number }>();
   readonly equations = new Map<string, string>();
   private readonly targets = new Map<Facts, Target[]>();
-  private readonly lists = new Map<Facts, { loose: boolean }>();
+  private readonly lists = new Map<Fact, { loose: boolean }>();
   private readonly slugger = new Slugger();
-  private list = { loose: false };
+  private readonly listAtDepth: { loose: boolean }[] = [];
   private citedFootnotes = 0;
 
   targetsIn(facts: Facts): readonly Target[] {
     return this.targets.get(facts) ?? [];
   }
 
-  isInLooseList(facts: Facts): boolean {
-    return this.lists.get(facts)?.loose ?? false;
+  /** For each piece of a list in `facts`, whether the whole list is loose. */
+  loosenessIn(facts: Facts): boolean[] {
+    return facts.flatMap((fact) => this.lists.get(fact)?.loose ?? []);
   }
 
   define(facts: Facts): void {
@@ -47,9 +48,10 @@ export class Survey {
         this.footnotes.set(fact.label, { number: 0, citations: 0 });
       else if (fact.kind === 'equation') this.equations.set(fact.label, fact.number);
       else if (fact.kind === 'listPiece') {
-        if (fact.first) this.list = { loose: false };
-        this.list.loose ||= fact.loose;
-        this.lists.set(facts, this.list);
+        const list = (!fact.first && this.listAtDepth[fact.depth]) || { loose: false };
+        list.loose ||= fact.loose;
+        this.listAtDepth[fact.depth] = list;
+        this.lists.set(fact, list);
       }
     }
   }

@@ -3,6 +3,7 @@ import { numberFormula } from '../syntax/equations';
 import { markupOf, openTagsAfter } from '../syntax/htmlTags';
 import { lexBlocks, lexFully, noLinks } from '../syntax/lex';
 import { countLines, type NoteToken, visit } from '../syntax/tokens';
+import { markCutEnds } from './pieces';
 import type { Carry, Fact, Segment, Split } from './segment';
 
 /** Inline content is costly to read, and only these give it a meaning outside its segment. */
@@ -47,14 +48,15 @@ function withDefinitions(prelude: string, tex: string): string {
   }, prelude);
 }
 
-function listPiece(tokens: readonly NoteToken[], entry: Carry, split: Split | null): Fact[] {
-  const [list, after] = tokens;
-  if (list?.type !== 'list' || !(entry.split ?? split)) return [];
-  const cutAtBlank = after?.type === 'space' && split !== null && split.levels.length <= 2;
-  return [{ kind: 'listPiece', first: !entry.split, loose: list.loose || cutAtBlank }];
+function listPieces(tokens: readonly NoteToken[], { text, entry, split = null }: Stretch): Fact[] {
+  return markCutEnds(tokens, entry.split, split).map(({ list, depth }) => {
+    const holdsCut = list.continues === true && depth + 2 >= (split?.levels.length ?? 0);
+    const loose = list.loose || (holdsCut && /\n[> \t]*\n$/.test(text));
+    return { kind: 'listPiece', depth, first: !list.continued, loose };
+  });
 }
 
-export interface Stretch {
+interface Stretch {
   /** Without the lead of `entry`. */
   readonly text: string;
   readonly entry: Carry;
@@ -65,12 +67,13 @@ export interface Stretch {
 }
 
 /** Works out what a stretch of source means for the rest of the note. */
-export function describe({ text, entry, blocks, split = null, reach = 0 }: Stretch): Segment {
+export function describe(stretch: Stretch): Segment {
+  const { text, entry, blocks, split = null, reach = 0 } = stretch;
   const lead = entry.split?.lead ?? '';
   const tokens = INLINE_FACT_HINT.test(text)
     ? lexFully(lead + text, entry.atStart, noLinks())
     : (blocks ?? lexBlocks(lead + text, entry.atStart));
-  const facts = listPiece(tokens, entry, split);
+  const facts = listPieces(tokens, stretch);
   let { equations, prelude } = entry;
 
   const note = (token: NoteToken, line: number): void => {

@@ -36,7 +36,7 @@ function isBalanced(text: string): boolean {
 function suitsCut(token: NoteToken, before: string, after: string): boolean {
   if (token.type === 'html') return /^\s*<(?!\/|t[dh]\b)/i.test(after);
   if (token.type === 'code') return /\S/.test(before.slice(-2)) && /^.*\S/.test(after);
-  return token.type === 'table' || (/^[> ]*\p{L}/u.test(after) && isBalanced(before));
+  return token.type === 'table' || (!before.endsWith('\\\n') && isBalanced(before));
 }
 
 /**

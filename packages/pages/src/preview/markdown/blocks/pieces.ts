@@ -5,6 +5,8 @@ import type { Split } from './segment';
 
 /** Stands in a lead for the content that earlier pieces hold. */
 const FILLER = '<!---->';
+/** Starts a paragraph, so that the piece's first line is read as one more line of it. */
+export const PROSE_LEAD = '<wbr><wbr>';
 /** Starts an HTML block, and is ignored by the browser. */
 const HTML_LEAD = '</col>';
 const RAW_HTML_OPENER = /^ *(?:<!--|<\?|<!\[CDATA\[|<(?:pre|script|style|textarea)\b[^>\n]*>)/i;
@@ -32,6 +34,9 @@ function openingLines(token: NoteToken): string[] {
       return token.tokens[0]?.type === 'alert' ? token.tokens[0].raw.split('\n', 1) : [];
     case 'code':
       return token.codeBlockStyle ? [] : token.raw.split('\n', 1);
+    case 'paragraph':
+    case 'text':
+      return [PROSE_LEAD];
     case 'table':
       return token.raw.split('\n', 2);
     case 'html':
@@ -71,23 +76,37 @@ export function splitAlong(path: readonly Level[]): Split | null {
 const isContent = ({ type, raw }: NoteToken): boolean =>
   type !== 'space' && type !== 'alert' && raw.trimEnd() !== FILLER;
 
-/** Marks the tokens that began in an earlier piece, and gives them back what they had there. */
-export function markContinued(tokens: readonly NoteToken[], split: Split | null): void {
-  for (const { type, start, columns } of split?.levels ?? []) {
-    const token = tokens.find(isContent);
-    if (token?.type !== type) return;
-    Object.assign(token, { continued: true, columns }, start !== undefined && { start });
+/** The tokens that `split` names, along the first (0) or the last (-1) edge of a piece. */
+function alongEdge(tokens: readonly NoteToken[], split: Split | null, edge: 0 | -1): NoteToken[] {
+  const path: NoteToken[] = [];
+  for (const { type, columns } of split?.levels ?? []) {
+    const token = tokens.filter(isContent).at(edge);
+    if (token?.type !== type) break;
+    path.push(Object.assign(token, { columns }));
     tokens = childrenOf(token);
   }
+  return path;
 }
 
-export function markContinuing(tokens: readonly NoteToken[], split: Split | null): void {
-  for (const { type, columns } of split?.levels ?? []) {
-    const token = tokens.filter(isContent).at(-1);
-    if (token?.type !== type) return;
-    Object.assign(token, { continues: true, columns });
-    tokens = childrenOf(token);
-  }
+/**
+ * Marks the tokens that begin in an earlier piece or end in a later one, and gives them the
+ * numbers and columns that they have there. Returns the lists among them.
+ */
+export function markCutEnds(
+  tokens: readonly NoteToken[],
+  before: Split | null,
+  after: Split | null,
+): { list: TokenOf<'list'>; depth: number }[] {
+  const first = alongEdge(tokens, before, 0);
+  const last = alongEdge(tokens, after, -1);
+  first.forEach((token, depth) => {
+    token.continued = true;
+    if (token.type === 'list') token.start = before?.levels[depth]?.start ?? '';
+  });
+  for (const token of last) token.continues = true;
+  return [...new Set([...first, ...last])].flatMap((list) =>
+    list.type === 'list' ? { list, depth: Math.max(first.indexOf(list), last.indexOf(list)) } : [],
+  );
 }
 
 /** A blank line in any piece of a list spaces out all of its items. */

@@ -6,7 +6,7 @@ import { FRONT_MATTER_REACH, lexBlocks } from '../syntax/lex';
 import { type NoteToken, PROSE } from '../syntax/tokens';
 import { describe } from './describe';
 import { findCut, isHuge } from './findCut';
-import { markContinued } from './pieces';
+import { markCutEnds } from './pieces';
 import type { Carry, Segment } from './segment';
 
 const PIECE = { shortest: 300, usual: 1200, longest: 2000 };
@@ -79,7 +79,7 @@ function segmentsIn(excerpt: string, entry: Carry, pieceLength: number, atEnd: b
   const lead = entry.split?.lead ?? '';
   const text = lead + excerpt;
   const tokens = lexBlocks(text, entry.atStart);
-  markContinued(tokens, entry.split);
+  markCutEnds(tokens, entry.split, null);
   const units = unitsOf(tokens);
   const opening = units[0] as Unit;
   if (entry.atStart && tokens[0]?.type !== 'frontMatter' && /^\uFEFF?(?:---|\+\+\+)/.test(text)) {

@@ -24,7 +24,7 @@ export type Fact =
   | { kind: 'heading'; line: number; level: number; source: string; inHtml: boolean }
   | { kind: 'footnote' | 'citation' | 'anchor'; line: number; label: string }
   | { kind: 'equation'; line: number; label: string; number: string }
-  | { kind: 'listPiece'; first: boolean; loose: boolean };
+  | { kind: 'listPiece'; depth: number; first: boolean; loose: boolean };
 
 /** A stretch of source that becomes one block. It does not know where in the note it is. */
 export interface Segment {

@@ -1,7 +1,7 @@
 import { getDefaults, Parser, type RendererExtensionFunction } from 'marked';
 
 import { codeHtml, escapeHtml } from '../../markup';
-import { loosen, markContinued, markContinuing } from '../blocks/pieces';
+import { loosen, markCutEnds, PROSE_LEAD } from '../blocks/pieces';
 import type { Segment } from '../blocks/segment';
 import type { Survey } from '../blocks/Survey';
 import { withinTags } from '../syntax/htmlTags';
@@ -28,9 +28,10 @@ function contentHtml(text: string, segment: Segment, survey: Survey): string {
   const { entry, exit, facts } = segment;
   const lead = entry.split?.lead ?? '';
   const tokens = lexFully(lead + text, entry.atStart, survey.links);
-  markContinued(tokens, entry.split);
-  markContinuing(tokens, exit.split);
-  if (tokens[0]?.type === 'list' && survey.isInLooseList(facts)) loosen(tokens[0]);
+  const looseness = survey.loosenessIn(facts);
+  markCutEnds(tokens, entry.split, exit.split).forEach(({ list }, index) => {
+    if (looseness[index]) loosen(list);
+  });
 
   let tasks: number[] | undefined;
   const nextTaskOffset = (): number =>
@@ -55,7 +56,8 @@ function contentHtml(text: string, segment: Segment, survey: Survey): string {
       childTokens: {},
     },
   });
-  return parser.parse(tokens);
+  const html = parser.parse(tokens);
+  return lead ? html.replace(`${PROSE_LEAD}\n`, '') : html;
 }
 
 /** The HTML for a segment's `text`. If that cannot be made, the text is shown as it is. */
