@@ -59,6 +59,8 @@ export const boxes: Family = {
       wrapArgument(tex, 'tex-stack');
     }),
     ...each('sbox savebox', rewrite('moom', '\\gdef#1{#4}')),
+    blockquote: rewrite('O{}om', '\\begin@{quote}#3 #1\\end@{quote}'),
+    epigraph: rewrite('mm', '\\begin@{quote}\\textit{#1}\\rightline{#2}\\end@{quote}'),
     usebox: rewrite('m', '{#1}'),
     ...each('newtcolorbox NewTColorBox DeclareTColorBox', (tex, command) => {
       const [settings, name] = [keyValues(tex.input.optional()), readName(tex)];

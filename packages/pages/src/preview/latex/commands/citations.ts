@@ -1,5 +1,5 @@
 import { count, setCount } from './counters';
-import { showAbsentFile } from './files';
+import { readFile } from './files';
 import { openItem, openList } from './lists';
 import { plainText, readName } from '../engine/expansion';
 import { type Command, each, type Expander, type Family, mapped, rewrite } from '../engine/family';
@@ -19,11 +19,17 @@ const FORMS: Record<string, CitationForm> = {
   citeyear: 'year',
 };
 
+function readKeys(tex: Interpreter, namesAuthor: boolean): string[] {
+  const keys = commaList(readName(tex));
+  tex.marks.push({ kind: 'citation', at: tex.commandStart, keys, namesAuthor });
+  return keys;
+}
+
 function readCitation(tex: Interpreter, form: CitationForm): string {
   const { input, inMath } = tex;
   input.flag('*');
   const [first, second] = [input.optional(), input.optional()];
-  const keys = commaList(readName(tex));
+  const keys = readKeys(tex, form === 'textual' || form === 'author' || form === 'year');
   const note = (source: string | null): string => (source ? withoutBlanks(tex.render(source)) : '');
   return blankFor({
     kind: 'citation',
@@ -38,6 +44,15 @@ function readCitation(tex: Interpreter, form: CitationForm): string {
 function writeHeading(tex: Interpreter): void {
   if (tex.get('class') !== 'beamer')
     tex.run(tex.get('chapters') ? '\\chapter*{\\bibname}' : '\\section*{\\refname}');
+}
+
+function listWorks(tex: Interpreter, databases: string): void {
+  writeHeading(tex);
+  for (const name of commaList(databases)) {
+    const text = readFile(tex, name.endsWith('.bib') ? name : `${name}.bib`);
+    if (text) tex.marks.push({ kind: 'database', at: tex.commandStart, text });
+  }
+  tex.block(blankFor({ kind: 'works' }));
 }
 
 export const citations: Family = {
@@ -62,9 +77,16 @@ export const citations: Family = {
     newblock: rewrite('', ' '),
     natexlab: rewrite('m', '#1'),
     ...each('bibinfo bibfield', rewrite('mm', '{#2}')),
-    bibliography(tex) {
-      writeHeading(tex);
-      showAbsentFile(tex, `${readName(tex)}.bib`, null);
+    nocite: (tex) => readKeys(tex, false),
+    addbibresource(tex) {
+      tex.input.optional();
+      tex.set('databases', `${tex.get('databases')},${readName(tex)}`);
+    },
+    bibliography: (tex) =>
+      tex.phase === 'body' ? listWorks(tex, readName(tex)) : tex.insert('\\addbibresource'),
+    printbibliography(tex) {
+      tex.input.optional();
+      listWorks(tex, tex.get('databases'));
     },
   },
   environments: {

@@ -149,6 +149,12 @@ export const definitions: Family = {
       const inner = body.replace(/#(\d)/g, (_, nth: string) => `#${Number(nth) + 2}`);
       define(tex, name, `so${signature}`, `\\left${left || '.'} ${inner}\\right${right || '.'}`);
     }),
+    // The next token is not looked at, so a macro that peeks takes its usual course.
+    futurelet(tex) {
+      const [name, action] = [readCommandName(tex), tex.input.token()];
+      tex.define(name, { builtIn: 'relax' });
+      tex.insert(action);
+    },
     global(tex) {
       const command = tex.input.match(/\\(?:e?def|let)(?![a-zA-Z])/y);
       if (command) tex.insert(command === '\\edef' ? '\\xdef' : `\\g${command.slice(1)}`);

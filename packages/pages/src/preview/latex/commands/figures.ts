@@ -18,7 +18,10 @@ export const DRAWINGS: Record<string, string> = {
   ...each<string>('tikzpicture pgfpicture', 'TikZ picture'),
   ...each<string>('tikzcd xy diagram', 'Commutative diagram'),
   ...each<string>('circuitikz quantikz', 'Circuit diagram'),
-  ...each<string>('picture pspicture asy overpic fmffile ganttchart', 'Drawing'),
+  ...each<string>(
+    'picture pspicture asy overpic fmffile ganttchart venndiagram2sets venndiagram3sets',
+    'Drawing',
+  ),
   ...each<string>('forest prooftree', 'Tree diagram'),
 };
 

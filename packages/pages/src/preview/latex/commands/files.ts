@@ -10,7 +10,8 @@ import { commaList } from '../engine/syntax';
 /** Built in or of no effect here, so a copy in the library is neither asked for nor read. */
 const STANDARD = new Set(
   words(`article report book letter beamer exam memoir amsart amsbook scrartcl scrreprt scrbook
-  IEEEtran acmart llncs elsarticle emulateapj moderncv amsmath amssymb amsfonts amsthm mathtools bm
+  IEEEtran acmart llncs elsarticle emulateapj moderncv awesome-cv
+  amsmath amssymb amsfonts amsthm mathtools bm
   mathrsfs physics siunitx graphicx graphics color xcolor hyperref url cleveref natbib biblatex cite
   inputenc fontenc fontspec lmodern babel csquotes microtype geometry fancyhdr titlesec setspace
   enumitem enumerate multicol multirow booktabs array tabularx longtable float caption subcaption
@@ -20,16 +21,20 @@ const STANDARD = new Set(
 
 const OWN_DOCUMENT = /^[ \t]*\\begin\{document\}/m;
 
-/** `text` is undefined while the file loads, and null when the library lacks it. */
-export function showAbsentFile(tex: Interpreter, reference: string, text: null | undefined): void {
+/** A file's text. Null, with a notice in its place, while it loads or if the library lacks it. */
+export function readFile(tex: Interpreter, reference: string): string | null {
+  const text = tex.get(`file ${reference}`) || tex.surroundings.file(reference);
+  tex.budget.spendOnFile(text?.length ?? 0);
+  if (typeof text === 'string') return text;
   const note = text === null ? ' is not in your library' : '…';
   tex.block(`<p class="tex-absent"><code>${escapeHtml(reference)}</code>${note}</p>`);
+  return null;
 }
 
 /** Takes the definitions from a piece of TeX, and shows none of it. */
 function learnFrom(tex: Interpreter, text: string, reference: string): void {
   const { phase, scope } = tex;
-  tex.budget.spendOnFile(text.length);
+
   tex.phase = 'preamble';
   tex.open({ name: FENCE });
   tex.run(text, reference);
@@ -42,11 +47,11 @@ function include(tex: Interpreter, name: string): void {
   const reference = /\.[a-z]\w{1,7}$/i.test(name) ? name : `${name}.tex`;
   if (tex.input.openFiles.includes(reference))
     return showError(tex, `${reference} includes itself`);
-  const text = tex.surroundings.file(reference);
-  if (typeof text !== 'string') return showAbsentFile(tex, reference, text);
+  const text = readFile(tex, reference);
+  if (text === null) return;
   const bodyStart = Math.max(0, text.search(OWN_DOCUMENT));
   if (bodyStart > 0) learnFrom(tex, text.slice(0, bodyStart), reference);
-  tex.budget.spendOnFile(text.length - bodyStart);
+
   // The last command keeps the file open while an `\input` at its very end is read.
   tex.input.push(`${text.slice(bodyStart).trimEnd()}\n\\relax`, reference);
 }

@@ -1,3 +1,4 @@
+import { readArguments } from '../engine/arguments';
 import { closeHalfTyped } from './characters';
 import { count, nextNumber, setCount, setTarget } from './counters';
 import { skipOverlay } from './environments';
@@ -19,6 +20,7 @@ const LEVELS = {
 
 function depthLimit(tex: Interpreter, counter: string): number {
   if (tex.get(`count ${counter}`)) return count(tex, counter);
+  if (tex.get('class').endsWith('cv')) return LEVELS.chapter;
   return tex.get('chapters') ? LEVELS.subsection : LEVELS.subsubsection;
 }
 
@@ -50,6 +52,7 @@ const heading =
     const title = input.argument();
     if (tex.phase !== 'body') return;
     if (name === 'chapter') tex.set('chapters', 'yes');
+    if (tex.get('class') === 'beamer') tex.define(`insert${name}`, macro('', title), true);
     const isNumbered =
       !isStarred && level <= depthLimit(tex, 'secnumdepth') && !tex.get('unnumbered');
     const noun =
@@ -76,6 +79,17 @@ export const headings: Family = {
     ...each('appendix appendices', startAppendix),
     ...each('frontmatter backmatter', (tex) => tex.set('unnumbered', 'yes')),
     mainmatter: (tex) => tex.set('unnumbered', ''),
+    '@startsection'(tex) {
+      const [name, level] = [readName(tex), parseInt(readName(tex)) || 0];
+      readArguments(tex.input, 'mmmm');
+      heading(level)(tex, name);
+    },
+    // Only an empty label matters here: that is how titlesec drops a heading's number.
+    titleformat(tex) {
+      const isShort = tex.input.flag('*');
+      const [command, , , label] = readArguments(tex.input, isShort ? 'mm' : 'mommmmo');
+      if (command?.trim() === '\\section' && label?.trim() === '') setCount(tex, 'secnumdepth', 0);
+    },
     addchap: rewrite('som', '\\chapter*{#3}'),
     addsec: rewrite('som', '\\section*{#3}'),
     minisec: rewrite('m', '\\paragraph*{#1}'),

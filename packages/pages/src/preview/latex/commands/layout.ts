@@ -11,13 +11,14 @@ const WITHOUT_EFFECT: Record<string, string> = {
     listoffigures listoftables listofalgorithms lstlistoflistings listoftodos minitoc linenumbers
     nolinenumbers balance restoregeometry qedhere noexpand immediate tightlist firmlist endcsname
     IEEEpeerreviewmaketitle IEEEoverridecommandlockouts raggedcolumns negthinspace - / ! @ + <`,
-  o: 'pagebreak nopagebreak nolinebreak allowdisplaybreaks printglossary framebreak',
+  o: 'printnomenclature pagebreak nopagebreak nolinebreak allowdisplaybreaks printglossary framebreak',
   m: `pagestyle thispagestyle pagenumbering bibliographystyle hypersetup geometry newgeometry
     graphicspath linespread setstretch usetikzlibrary usepgfplotslibrary tikzset pgfplotsset tcbset
-    tcbuselibrary sisetup urlstyle hyphenation markright fontfamily fontseries fontshape nocite
+    tcbuselibrary sisetup urlstyle hyphenation markright fontfamily fontseries fontshape
     fontencoding vphantom addvspace needspace Needspace includeonly extracolsep noalign setcitestyle
     typeout message chaptermark sectionmark pdfinfo newsavebox shorttitle shortauthors titlerunning
-    authorrunning AtBeginDocument AtEndDocument mathversion mathtoolsset metroset`,
+    authorrunning AtBeginDocument AtEndDocument mathversion mathtoolsset metroset
+    usebackgroundtemplate`,
   sm: 'vspace enlargethispage',
   om: `index lhead chead rhead lfoot cfoot rfoot fancyhead fancyfoot fancyhf usetheme
     usecolortheme usefonttheme useinnertheme useoutertheme pagecolor arrayrulecolor setminted
@@ -30,6 +31,7 @@ const WITHOUT_EFFECT: Record<string, string> = {
   mog: 'setbeamertemplate',
   mmm: 'crefname Crefname PackageError',
   sommm: 'rowcolors',
+  smmmmo: 'titlespacing',
   mmmm: 'usefont',
 };
 
@@ -49,9 +51,10 @@ const PASSED_THROUGH: Record<string, string> = {
 const PLAIN_ENVIRONMENTS: Record<string, string> = {
   '': `samepage sloppypar landscape singlespace onehalfspace doublespace frontmatter widetext
     fullwidth sideways threeparttable NoHyper refsection`,
-  m: 'spacing otherlanguage adjustbox turn',
+  m: 'spacing otherlanguage adjustbox turn rotate',
   mm: 'adjustwidth CJK changemargin',
   om: 'addmargin',
+  'mod()': 'textblock',
 };
 
 function bySignature(
@@ -77,6 +80,7 @@ export const layout: Family = {
     twocolumn: rewrite('O{}', '#1'),
     texorpdfstring: rewrite('mm', '#1'),
     ExplSyntaxOn: ({ input }) => input.delimited('\\ExplSyntaxOff'),
+    write: ({ input }) => readArguments(input, input.match(/\d+/y) ? 'm' : 'mm'),
     tikzstyle: ({ input }) => readArguments(input, 'mt+t=o'),
   },
   environments: {

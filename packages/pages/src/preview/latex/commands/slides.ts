@@ -58,6 +58,9 @@ export const slides: Family = {
   },
   macros: {
     ...each<Expander>('only uncover visible invisible onslide action mode', macro('d<>', '')),
+    ...each<Expander>('insertsection insertsubsection', ''),
+    secname: '\\insertsection',
+    subsecname: '\\insertsubsection',
     alt: macro('d<>mm', '{#2}'),
     temporal: macro('d<>mmm', '{#3}'),
   },

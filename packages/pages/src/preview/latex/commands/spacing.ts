@@ -30,6 +30,10 @@ function gap(tex: Interpreter, length: string): void {
   else if (ems > 0) tex.inline(ems < 0.5 ? '\u2009' : '\u2002'.repeat(ems * 2));
 }
 
+function mathGap(length: string): string {
+  return `\\katex@{\\hskip${Math.min(inEms(length) ?? 1, WIDEST_GAP_EMS)}em }`;
+}
+
 function blank(tex: Interpreter, ems: number): void {
   tex.inline(`<span class="tex-blank" style="width:${ems}em"></span>`);
 }
@@ -95,8 +99,9 @@ export const spacing: Family = {
   math: {
     hspace({ input }) {
       input.flag('*');
-      return `\\hskip${Math.min(inEms(input.argument()) ?? 1, WIDEST_GAP_EMS)}em `;
+      return mathGap(input.argument());
     },
+    ...each<Expander>('kern hskip', (tex) => mathGap(skipLength(tex))),
     vspace: macro('sm', ''),
     ...each<Expander>('hfill hfil', '\\quad'),
     cr: '\\\\',

@@ -1,6 +1,6 @@
 import { defineEnvironment, readSignature } from './definitions';
 import { readBody } from './environments';
-import { showAbsentFile } from './files';
+import { readFile } from './files';
 import { codeHtml, escapeHtml } from '../../markup';
 import { readName } from '../engine/expansion';
 import { type Command, each, type Family } from '../engine/family';
@@ -60,7 +60,11 @@ const ENVIRONMENTS: Record<string, Command> = {
     writeCode(tex, readBody(tex, name)),
   ),
   ...each('lstlisting minted Verbatim BVerbatim', listing),
-  ...each('comment filecontents filecontents* CCSXML luacode', readBody),
+  ...each('comment CCSXML', readBody),
+  ...each('filecontents filecontents*', (tex, name) => {
+    readOptions(tex);
+    tex.set(`file ${readName(tex)}`, readBody(tex, name));
+  }),
 };
 
 export const VERBATIM_ENVIRONMENTS: ReadonlySet<string> = new Set(Object.keys(ENVIRONMENTS));
@@ -82,11 +86,8 @@ export const verbatim: Family = {
     ...each('lstinputlisting verbatiminput VerbatimInput inputminted', (tex, name) => {
       const options = withPreset(tex, keyValues(tex.input.optional()));
       if (name === 'inputminted') options.set('language', readName(tex));
-      const reference = readName(tex);
-      const code = tex.surroundings.file(reference);
-      if (typeof code !== 'string') return showAbsentFile(tex, reference, code);
-      tex.budget.spendOnFile(code.length);
-      writeCode(tex, code, options);
+      const code = readFile(tex, readName(tex));
+      if (code !== null) writeCode(tex, code, options);
     }),
     lstnewenvironment(tex) {
       const [name, signature, begin] = [

@@ -1,3 +1,4 @@
+import { algorithms } from './algorithms';
 import { boxes } from './boxes';
 import { characters } from './characters';
 import { citations } from './citations';
@@ -7,14 +8,18 @@ import { counters } from './counters';
 import { definitions } from './definitions';
 import { environments } from './environments';
 import { equations } from './equations';
+import { exams } from './exams';
 import { figures } from './figures';
 import { files } from './files';
 import { fonts } from './fonts';
+import { glossaries } from './glossaries';
 import { headings } from './headings';
 import { languages } from './languages';
 import { layout } from './layout';
 import { lengths } from './lengths';
+import { letters } from './letters';
 import { lists } from './lists';
+import { physics } from './physics';
 import { references } from './references';
 import { slides } from './slides';
 import { spacing } from './spacing';
@@ -22,10 +27,12 @@ import { symbols } from './symbols';
 import { tables } from './tables';
 import { theorems } from './theorems';
 import { titles } from './titles';
+import { units } from './units';
 import { verbatim } from './verbatim';
 import type { Family, Vocabulary } from '../engine/family';
 
 const FAMILIES: readonly Family[] = [
+  algorithms,
   boxes,
   characters,
   citations,
@@ -35,14 +42,18 @@ const FAMILIES: readonly Family[] = [
   definitions,
   environments,
   equations,
+  exams,
   figures,
   files,
   fonts,
+  glossaries,
   headings,
   languages,
   layout,
   lengths,
+  letters,
   lists,
+  physics,
   references,
   slides,
   spacing,
@@ -50,6 +61,7 @@ const FAMILIES: readonly Family[] = [
   tables,
   theorems,
   titles,
+  units,
   verbatim,
 ];
 

@@ -14,12 +14,13 @@ const AUTHOR_AND_YEAR = /^(.+?)\s*\((\d{4}[^)]*)\)/;
 export function answered(html: string, catalogue: Catalogue | null): string {
   return fillBlanks(html, (question) => {
     if (question.kind === 'contents') return catalogue ? contents(catalogue) : '';
+    if (question.kind === 'works') return catalogue ? works(catalogue) : '';
     return inlineAnswer(question, catalogue);
   });
 }
 
 function inlineAnswer(question: Question, catalogue: Catalogue | null): string {
-  if (question.kind === 'contents') return '';
+  if (question.kind === 'contents' || question.kind === 'works') return '';
   if (!catalogue) return PENDING;
   const html =
     question.kind === 'reference' ? reference(question, catalogue) : citation(question, catalogue);
@@ -71,6 +72,13 @@ function citation(
   if (isInSentence) return list;
   if (form === 'bare' || form === 'author' || form === 'year') return list + note;
   return isByAuthor ? `(${list}${note})` : `[${list}${note}]`;
+}
+
+function works(catalogue: Catalogue): string {
+  const entries = catalogue.works.map(
+    ({ label, html }) => `<li data-number="${Number(label) ? `[${label}]` : ''}">${html}</li>`,
+  );
+  return `<ol class="tex-list">${entries.join('')}</ol>`;
 }
 
 function contents(catalogue: Catalogue): string {

@@ -1,3 +1,4 @@
+import { citedWorks, type Work } from './bibliography';
 import type { Passage } from './passages';
 import { shareOfPiece } from './shares';
 import type { Mark } from '../engine/marks';
@@ -10,6 +11,7 @@ export interface Catalogue {
   readonly labels: ReadonlyMap<string, Target & { readonly title: string }>;
   /** The label of each entry of the bibliography. */
   readonly sources: ReadonlyMap<string, string>;
+  readonly works: readonly Work[];
   readonly headings: readonly Heading[];
   /** Where each id is, at the time of cataloguing. */
   readonly positions: ReadonlyMap<string, number>;
@@ -20,30 +22,42 @@ export function idOf(kind: Mark['kind'], key: string): string {
   return `${kind}-${key.replace(/[^a-zA-Z\d:-]/g, (unit) => `.${unit.charCodeAt(0)}.`)}`;
 }
 
+function placedMarks(passage: Passage): { mark: Mark; position: number }[] {
+  return passage.pieces.flatMap(({ marks }, index, { length }) =>
+    marks.map((mark) => ({
+      mark,
+      position: passage.from + (length > 1 ? shareOfPiece(passage, index) : mark.at),
+    })),
+  );
+}
+
 export function catalogueOf(passages: readonly Passage[]): Catalogue {
   const labels = new Map<string, Target & { title: string }>();
   const sources = new Map<string, string>();
   const headings: Heading[] = [];
   const positions = new Map<string, number>();
+  const placed = passages.flatMap(placedMarks);
+  let bibliographyAt = 0;
 
-  function add(mark: Mark, position: number): void {
-    if (mark.kind === 'listing') {
-      const last = headings.pop();
-      if (last) headings.push({ ...last, inContents: true });
-      return;
-    }
-    const id = idOf(mark.kind, mark.kind === 'heading' ? String(headings.length) : mark.key);
-    positions.set(id, position);
-    if (mark.kind === 'heading') headings.push({ ...mark, id });
+  for (const { mark, position } of placed) {
+    const heading = headings.at(-1);
+    if ('key' in mark) positions.set(idOf(mark.kind, mark.key), position);
+    if (mark.kind === 'label') labels.set(mark.key, { ...mark.target, title: heading?.html ?? '' });
     else if (mark.kind === 'source') sources.set(mark.key, mark.label);
-    else labels.set(mark.key, { ...mark.target, title: headings.at(-1)?.html ?? '' });
+    else if (mark.kind === 'database') bibliographyAt = position;
+    else if (mark.kind === 'listing' && heading)
+      headings.splice(-1, 1, { ...heading, inContents: true });
+    else if (mark.kind === 'heading') {
+      const id = idOf(mark.kind, String(headings.length));
+      headings.push({ ...mark, id });
+      positions.set(id, position);
+    }
   }
 
-  for (const passage of passages) {
-    passage.pieces.forEach(({ marks }, index, { length }) => {
-      for (const mark of marks)
-        add(mark, passage.from + (length > 1 ? shareOfPiece(passage, index) : mark.at));
-    });
+  const works = citedWorks(placed.map(({ mark }) => mark));
+  for (const { key, label } of works) {
+    sources.set(key, label);
+    positions.set(idOf('source', key), bibliographyAt);
   }
-  return { labels, sources, headings, positions };
+  return { labels, sources, works, headings, positions };
 }

@@ -4,6 +4,9 @@ import type { Target } from './state';
 export type Mark = { readonly at: number } & (
   | { readonly kind: 'label'; readonly key: string; readonly target: Target }
   | { readonly kind: 'source'; readonly key: string; readonly label: string }
+  | { readonly kind: 'citation'; readonly keys: string[]; readonly namesAuthor: boolean }
+  // The text of a `.bib` file.
+  | { readonly kind: 'database'; readonly text: string }
   // Puts the last heading in the contents, though it has no number.
   | { readonly kind: 'listing' }
   | {
@@ -22,6 +25,7 @@ export type CitationForm = 'plain' | 'parenthetical' | 'textual' | 'bare' | 'aut
 /** What a block asks of the rest of the document. Notes are HTML. */
 export type Question =
   | { readonly kind: 'contents' }
+  | { readonly kind: 'works' }
   | {
       readonly kind: 'reference';
       readonly key: string;

@@ -16,12 +16,13 @@ export interface Shape {
 }
 
 /** What is open inside a formula: a group, a text argument, math in that text, or an environment. */
-type Opener = '{' | 'text' | '$' | { readonly name: string; readonly end: string };
+type Opener =
+  '{' | 'text' | '$' | { readonly name: string; readonly end: string; readonly isClosed: boolean };
 
 interface Row {
   readonly start: number;
   readonly labels: string[];
-  tag: { readonly source: string; readonly isBare: boolean } | null;
+  tag: { readonly source: string; readonly text: string; readonly isBare: boolean } | null;
   isUnnumbered: boolean;
 }
 
@@ -37,12 +38,25 @@ export class Formula {
   readonly openers: Opener[] = [];
   /** HTML that KaTeX cannot hold, such as a table or a diagram. It follows the formula. */
   readonly asides: string[] = [];
+  /** Where the current command starts, if it comes from the source. */
+  commandStart: number | null = null;
   private endsInName = false;
+  private readonly isClosed: boolean;
 
   constructor(
     readonly tex: Interpreter,
     readonly shape: Shape,
-  ) {}
+  ) {
+    const { scope, input } = tex;
+    this.isClosed = scope.name === shape.closer && !scope.unclosed && !input.inExpansion;
+  }
+
+  /** An `\end` is sure to come, so a blank line is no sign that the formula is half-typed. */
+  get awaitsEnd(): boolean {
+    return (
+      this.isClosed || this.openers.some((opener) => typeof opener === 'object' && opener.isClosed)
+    );
+  }
 
   /** Whether reading is inside `\text` or the like. */
   get inText(): boolean {
@@ -60,7 +74,7 @@ export class Formula {
     const { tex, row, shape } = this;
     const isEmpty = this.source.slice(row.start).trim() === '' && row.start > 0;
     if (row.tag) {
-      setTarget(tex, plainText(tex, row.tag.source), 'Equation');
+      setTarget(tex, plainText(tex, row.tag.text), 'Equation');
       this.add(`\\tag${row.tag.isBare ? '*' : ''}{${row.tag.source}}`);
     } else if (
       shape.numbering !== 'none' &&

@@ -59,7 +59,9 @@ export function beginInner(formula: Formula): void {
     `${greyInFormula(`\\begin{${name}}`)}\\begin{matrix}`,
     '\\end{matrix}',
   ];
-  formula.openers.push({ name, end });
+  const isClosed =
+    formula.commandStart !== null && !tex.surroundings.isUnclosed(formula.commandStart);
+  formula.openers.push({ name, end, isClosed });
   formula.add(begin);
 }
 

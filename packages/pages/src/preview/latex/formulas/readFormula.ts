@@ -4,25 +4,19 @@ import { greyInFormula, textInFormula } from './text';
 import { isMathCommand } from '../../math/typeset';
 import { inEms } from '../commands/lengths';
 import { readBreakLength } from '../commands/spacing';
-import {
-  builtInName,
-  expanded,
-  expanderOf,
-  nextCommand,
-  readName,
-  tryExpanding,
-} from '../engine/expansion';
+import { builtInName, expanderOf, nextCommand, readName, tryExpanding } from '../engine/expansion';
 import { type Command, each, words } from '../engine/family';
 import { holdsBlocks, textOf } from '../engine/html';
 import type { Interpreter } from '../engine/interpreter';
 import { withoutBlanks } from '../engine/marks';
 import { FENCE } from '../engine/state';
 import { step } from '../engine/step';
-import { literal, NAME_END } from '../engine/syntax';
+import { NAME_END } from '../engine/syntax';
 
 type Handler = (formula: Formula, name: string) => void;
 
 const ORDINARY = /[^][^\\{}$%^_\n\uFDD0]{0,2000}/y;
+const BLANK_LINE = /^\n[ \t]*\n/;
 const LONGEST = 20_000;
 /** KaTeX has these too, but it would forget them at the end of the formula. */
 const DEFINERS = new Set(
@@ -103,10 +97,11 @@ const COMMANDS = new Map(
     ),
     label: ({ row, tex }) => row.labels.push(readName(tex)),
     ...each<Handler>('nonumber notag', ({ row }) => (row.isUnnumbered = true)),
-    ...each<Handler>('tag eqno', ({ row, tex }, name) => {
-      const isBare = name === 'eqno' || tex.input.flag('*');
-      const source = (name === 'eqno' && tex.input.match(/\([^()\n]*\)/y)) || tex.input.argument();
-      row.tag = { source: literal(expanded(tex, source)), isBare };
+    ...each<Handler>('tag eqno', (formula, name) => {
+      const { input } = formula.tex;
+      const isBare = name === 'eqno' || input.flag('*');
+      const text = (name === 'eqno' && input.match(/\([^()\n]*\)/y)) || input.argument();
+      formula.row.tag = { source: readApart(formula, `\\text{${text}}`), text, isBare };
     }),
     '\\'(formula) {
       const gap = inEms(readBreakLength(formula.tex));
@@ -163,11 +158,16 @@ function borrow(formula: Formula, command: Command, name: string): void {
 
 function readCommand(formula: Formula): void {
   const { tex } = formula;
+  formula.commandStart = tex.input.inSource ? tex.input.source.position : null;
   const typed = tex.input.command();
   if (tryExpanding(tex, typed)) return;
   const name = builtInName(tex, typed);
   const handler = COMMANDS.get(name);
-  const forText = tex.surroundings.vocabulary.commands.get(name);
+  // In math, a letter such as `\d` is far more often an author's missing macro than a text accent.
+  const forText =
+    /^[a-z]$/i.test(name) && !formula.inText
+      ? undefined
+      : tex.surroundings.vocabulary.commands.get(name);
   if (handler) handler(formula, name);
   else if (name === `end${formula.shape.closer}`) formula.outcome = 'closed';
   else if (!DEFINERS.has(name) && isMathCommand(`\\${name}`)) formula.add(`\\${name}`);
@@ -176,24 +176,33 @@ function readCommand(formula: Formula): void {
     formula.add((/limits$/.test(nextCommand(tex)) ? '\\mathop' : '') + greyInFormula(`\\${name}`));
 }
 
-/** Reads the formula whose opening was just read, and writes it. */
-export function readFormula(tex: Interpreter, shape: Shape): void {
-  const { input } = tex;
-  const formula = new Formula(tex, shape);
-  const hasEnd = tex.scope.name === shape.closer && !tex.scope.unclosed && !input.inExpansion;
-  const atBlankLine = (): boolean => !hasEnd && /^\n[ \t]*\n/.test(input.ahead(80));
-  tex.open({});
-  const own = tex.scope;
-  tex.inMath = true;
+function readOn(formula: Formula): void {
+  const { input } = formula.tex;
   while (formula.outcome === 'open') {
     const next = input.peek();
     const handler = CHARACTERS[next];
-    const isOver = !next || (next === '\n' && atBlankLine()) || formula.source.length > LONGEST;
-    if (isOver) formula.outcome = 'unclosed';
+    const endsParagraph = next === '\n' && !formula.awaitsEnd && BLANK_LINE.test(input.ahead(80));
+    if (!next || endsParagraph || formula.source.length > LONGEST) formula.outcome = 'unclosed';
     else if (next === '\\') readCommand(formula);
     else if (handler) handler(formula, input.take(1));
     else formula.add(input.match(ORDINARY));
   }
+}
+
+/** The TeX for KaTeX of a part that is set elsewhere than where it stands. */
+function readApart({ tex, shape }: Formula, source: string): string {
+  const part = new Formula(tex, shape);
+  tex.nested(() => tex.input.within(source, () => readOn(part)));
+  return part.source;
+}
+
+/** Reads the formula whose opening was just read, and writes it. */
+export function readFormula(tex: Interpreter, shape: Shape): void {
+  const formula = new Formula(tex, shape);
+  tex.open({});
+  const own = tex.scope;
+  tex.inMath = true;
+  readOn(formula);
   tex.inMath = false;
   const typed = formula.source;
   formula.endRow();

@@ -163,7 +163,7 @@
   padding-left: 1.7em;
 }
 
-.tex-numbered p::before {
+.tex-numbered .tex-step::before {
   content: counter(step) ':';
   counter-increment: step;
   position: absolute;
