@@ -8,6 +8,7 @@ import type { Library } from '../library/library';
 interface Entry {
   readonly id: string;
   readonly autosave: Autosave;
+  readonly lineEnd: Draft['lineEnd'];
   editors: number;
 }
 
@@ -50,7 +51,7 @@ export function createDrafts(library: Library): Drafts {
       publish();
       releaseIfDone(entry);
     });
-    const entry: Entry = { id, autosave, editors: 1 };
+    const entry: Entry = { id, autosave, lineEnd, editors: 1 };
     entries.set(id, entry);
     publish();
     return entry;
@@ -71,6 +72,7 @@ export function createDrafts(library: Library): Drafts {
     }
 
     const draft: Draft = {
+      lineEnd: entry.lineEnd,
       restart() {
         revision = 0;
         autosave.closeGap(draft);

@@ -2,6 +2,7 @@ import { history } from '@codemirror/commands';
 import { Compartment, EditorState, type Extension, Text } from '@codemirror/state';
 import { EditorView, placeholder } from '@codemirror/view';
 
+import { hangingIndent } from './hangingIndent';
 import { editingKeys, runEdit } from './keys';
 import { matchMarks } from './matchMarks';
 import { keepCursorInView } from './place';
@@ -17,8 +18,9 @@ export interface Editor {
 }
 
 const wrapping = new Compartment();
+const WRAPPING = [EditorView.lineWrapping, hangingIndent];
 const NO_WRAPPING: Extension = [];
-const wrappingFor = (wrap: boolean): Extension => (wrap ? EditorView.lineWrapping : NO_WRAPPING);
+const wrappingFor = (wrap: boolean): Extension => (wrap ? WRAPPING : NO_WRAPPING);
 
 const readOnly = [
   EditorState.readOnly.of(true),

@@ -1,11 +1,14 @@
 import { type Language, StreamLanguage } from '@codemirror/language';
-import { classHighlighter, highlightCode } from '@lezer/highlight';
+import { classHighlighter, highlightCode, tags } from '@lezer/highlight';
 
 import { loadPart } from '../bridge/connect';
 import type * as LanguagesPart from '../parts/languages';
 import { escapeHtml } from '../preview/markup';
 
 const UNCOLOURED = new Set(['', 'plain', 'plaintext', 'text', 'txt']);
+
+/** The parsers call a quoted key `string property`, which CodeMirror knows only as one word. */
+const tokenTable = { property: tags.propertyName };
 
 const languages = new Map<string, Language>();
 
@@ -15,7 +18,7 @@ export async function loadLanguage(languageOrAlias: string): Promise<Language | 
   if (UNCOLOURED.has(name)) return null;
   const parser = (await loadPart<typeof LanguagesPart>('languages')).parsers.get(name);
   if (!parser) return null;
-  const language = languages.get(name) ?? StreamLanguage.define(parser);
+  const language = languages.get(name) ?? StreamLanguage.define({ tokenTable, ...parser });
   languages.set(name, language);
   return language;
 }

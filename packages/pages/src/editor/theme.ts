@@ -11,8 +11,11 @@ export const editorTheme = EditorView.theme({
     lineHeight: '1.6',
   },
   '& .cm-content': { padding: '12px 0 32px', caretColor: 'var(--accent)' },
-  '.cm-line': { padding: '0 12px 0 4px' },
-  '&.cm-prose .cm-line': { padding: '0 20px' },
+  '.cm-line': {
+    paddingInline: 'calc(var(--margin, 4px) + var(--hang, 0px)) var(--margin, 12px)',
+    textIndent: 'calc(0px - var(--hang, 0px))',
+  },
+  '&.cm-prose': { '--margin': '20px' },
   '&.cm-prose .cm-lineWrapping': { paddingInline: 'max(0px, 50% - 26em)' },
   '.cm-placeholder': { color: 'var(--soft-ink)' },
 

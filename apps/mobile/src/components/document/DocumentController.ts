@@ -146,6 +146,7 @@ export class DocumentController {
     page.takeKeyboard();
     page.tell('open', {
       text: session.link.text,
+      crlf: session.draft.lineEnd === '\r\n',
       language,
       format,
       editable,
