@@ -52,7 +52,7 @@ function narrow(element: HTMLElement): void {
     if (!FORMAT_CLASS.test(name)) element.classList.remove(name);
   }
   if (element.hasAttribute('style')) {
-    const kept = [...element.style].filter((property) => SAFE_PROPERTY.test(property));
+    const kept = Array.from(element.style).filter((property) => SAFE_PROPERTY.test(property));
     const declare = (property: string) => `${property}:${element.style.getPropertyValue(property)}`;
     element.setAttribute('style', kept.map(declare).join(';'));
   }
