@@ -24,7 +24,7 @@ export function pageHtml({ script, style }: Bundle, partScripts: readonly string
     `<meta http-equiv="Content-Security-Policy" content="${policy}">` +
     '<meta http-equiv="x-dns-prefetch-control" content="off">' +
     '<meta name="viewport" content="width=device-width, initial-scale=1">' +
-    `<title>Foxleaf</title><style>${style}</style></head>` +
+    `<title>Foxleaf</title><style id="page-styles">${style}</style></head>` +
     `<body><script>${inlineScript}</script></body></html>`
   );
 }

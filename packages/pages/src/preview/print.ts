@@ -12,16 +12,8 @@ const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; fo
 
 /** A printer does not wait for fonts, and would leave the text out while one is loading. */
 function pageStyles(): string {
-  const rules = [...document.styleSheets]
-    .filter(({ ownerNode }) => ownerNode?.parentNode === document.head)
-    .flatMap(({ cssRules }) => [...cssRules]);
-  return rules
-    .map((rule) =>
-      rule instanceof CSSFontFaceRule
-        ? rule.cssText.replace(/font-display:[^;]+;/, '').replace('{', '{ font-display: swap;')
-        : rule.cssText,
-    )
-    .join('\n');
+  const styles = document.getElementById('page-styles')?.textContent ?? '';
+  return styles.replace(/@font-face\{[^}]*/g, '$&;font-display: swap');
 }
 
 function onPaper(block: HTMLElement): string {

@@ -5,8 +5,17 @@ import { RecentCache } from './recentCache';
 export type PictureSource = (reference: string) => string | null | Promise<string | null>;
 
 const CACHED_CHARACTERS = 24_000_000;
-const INLINE = /^data:image\/[\w.+-]+(;base64,[a-z\d+/\s]+=*$|(;(?!base64)[^,;]*)*,)/i;
+const INLINE = /^data:image\/[^,]*?(;base64)?,/i;
 const ADDRESS = /^([a-z][a-z\d+.-]+:|\/\/)/i;
+
+function isInline(reference: string): boolean {
+  const [head, base64] = INLINE.exec(reference) ?? [];
+  try {
+    return head !== undefined && (!base64 || atob(reference.slice(head.length)) !== '');
+  } catch {
+    return false;
+  }
+}
 
 export function createPictureSource(
   fromLibrary: (reference: string) => Promise<string | null>,
@@ -22,7 +31,7 @@ export function createPictureSource(
   }
 
   return (reference) => {
-    if (INLINE.test(reference)) return reference;
+    if (isInline(reference)) return reference;
     if (reference === '' || ADDRESS.test(reference)) return null;
     const known = cache.get(reference) ?? arriving.get(reference);
     if (known !== undefined) return known;

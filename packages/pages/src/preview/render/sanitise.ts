@@ -59,14 +59,32 @@ function narrow(element: HTMLElement): void {
   if (element.matches('input:not([type="checkbox"])')) element.remove();
 }
 
+/** Not a guard: Chromium logs a policy error for an event attribute, even in an inert document. */
+function withoutHandlers(html: string): string {
+  if (!/\bon[a-z]{3,30}\s*=/i.test(html)) return html;
+  return html.replace(/<[a-z][^<>]*/gi, (tag) =>
+    tag.replace(/("[^"]*"|'[^']*')|(?<=[\s"'/])on(?=[a-z]{3,30}\s*=)/gi, (_, value?: string) => value ?? 'no-'),
+  );
+}
+
+/** As a picture, an inline drawing can run nothing, load nothing and style only itself. */
+function asPicture(drawing: Element): void {
+  const svg = new XMLSerializer().serializeToString(drawing).replace(/\p{Cs}/gu, '');
+  const picture = inert.createElement('img');
+  picture.alt = drawing.querySelector('title')?.textContent ?? '';
+  picture.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  drawing.replaceWith(picture);
+}
+
 /** Unsanitised, so only for reading its text. */
 export function parseInert(html: string): HTMLElement {
-  return Object.assign(inert.createElement('div'), { innerHTML: html });
+  return Object.assign(inert.createElement('div'), { innerHTML: withoutHandlers(html) });
 }
 
 /** The result is still inert. Its pictures keep their `src`, and must be resolved before use. */
 export function sanitise(html: string): HTMLElement {
   const root = parseInert(html);
+  root.querySelectorAll('svg:not(svg svg)').forEach(asPicture);
   purifier.sanitize(root);
   root.querySelectorAll<HTMLElement>('[class], [style], input').forEach(narrow);
   return root;

@@ -43,6 +43,11 @@ html.paper {
 
 .paper .preview :is(pre, .table-frame, .diagram, [data-math]) {
   overflow: visible;
+  contain: none;
+}
+
+.paper .table-ruled {
+  border-radius: 0;
 }
 
 .paper .preview pre {

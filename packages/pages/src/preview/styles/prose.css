@@ -134,6 +134,11 @@
   border-radius: 12px;
 }
 
+/* Bare text has no margin of its own to keep it off the border. */
+:where(.preview) details:where([open]) {
+  padding-bottom: 6px;
+}
+
 :where(.preview) summary {
   padding-block: max(0.5em, 22px - 0.8em);
   font-weight: 700;

@@ -12,6 +12,9 @@ const SHORT_DOCUMENT = 40_000;
 /** The most positions drawn between two measurements, and in one idle step. */
 const BATCH = 1500;
 
+/** A position this near an edge may be on a line that the edge cuts. */
+const LINE = 28;
+
 export interface Place {
   readonly position: number;
   /** 0 is the pane's top edge and 1 its bottom. */
@@ -114,9 +117,9 @@ export class Viewport {
   keepInView(position: number): void {
     const { strip, size } = this;
     if (!strip.holds(position)) return this.show(position, 0.5);
-    const depth = (this.track.lead + strip.heightOf(position) - this.top) / size.height;
-    if (depth < 0) this.show(position, 0.2);
-    else if (depth > 1) this.show(position, 0.8);
+    const y = this.track.lead + strip.heightOf(position) - this.top;
+    if (y < LINE && this.top > 0) this.show(position, 0.2);
+    else if (y > size.height - LINE) this.show(position, 0.8);
   }
 
   /** Puts a mounted element `depth` of the way down the pane. */
