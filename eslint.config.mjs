@@ -92,4 +92,6 @@ export default defineConfig(
     '**/components/**',
   ),
   { files: ['test/**', 'bench/**', '*.js'], rules: { 'no-undef': 'off' } },
+  // Their packages are installed only when the benchmark runs.
+  { files: ['bench/peers/*'], rules: { 'import/no-unresolved': 'off' } },
 );

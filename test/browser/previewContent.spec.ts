@@ -46,7 +46,9 @@ test('tasks, code, pictures, links and wide parts all work', async ({ page }) =>
 });
 
 test('Copy takes all of a code block that is too long to be mounted', async ({ page }) => {
-  const code = Array.from({ length: 6000 }, (_, line) => (line % 7 ? `x = ${line}` : '')).join('\n');
+  const code = Array.from({ length: 6000 }, (_, line) => (line % 7 ? `x = ${line}` : '')).join(
+    '\n',
+  );
   const { heard } = await openDocumentPage(page, fence('py', code), { mode: 'preview' });
   await page.getByRole('button', { name: 'Copy' }).click();
   await expect.poll(() => heard.copy).toEqual([code]);

@@ -27,7 +27,10 @@ const unrulyHtml = (url) => [
   '<dialog open popover>d</dialog>',
 ];
 
-test('a note runs nothing, loads nothing and leaves the editor alone', async ({ page, baseURL }) => {
+test('a note runs nothing, loads nothing and leaves the editor alone', async ({
+  page,
+  baseURL,
+}) => {
   const url = `${baseURL}/unwanted`;
   const requests = [];
   page.on('request', (request) => request.url().startsWith('http') && requests.push(request.url()));

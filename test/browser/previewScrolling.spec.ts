@@ -4,7 +4,9 @@ import { openDocumentPage } from '../support/documentPage';
 // Sections differ a lot in height per character, so no estimate of the length can be right.
 const section = (index) =>
   `## Part ${index}\n\n` +
-  (Math.floor(index / 40) % 2 ? '- a\n- b\n- c\n\n' : `${`Words of part ${index}. `.repeat(25)}\n\n`);
+  (Math.floor(index / 40) % 2
+    ? '- a\n- b\n- c\n\n'
+    : `${`Words of part ${index}. `.repeat(25)}\n\n`);
 const note = (sections) =>
   `# First\n\n${Array.from({ length: sections }, (_, index) => section(index)).join('')}Last line`;
 
@@ -95,7 +97,9 @@ test('the place survives a late picture above it, and a rotation', async ({ page
   await expect.poll(place).toBeCloseTo(before, -0.5);
 });
 
-test('a short note is wholly in the page, and a key changes only its own text', async ({ page }) => {
+test('a short note is wholly in the page, and a key changes only its own text', async ({
+  page,
+}) => {
   await openDocumentPage(page, note(30).replace('# First', 'First'), { position: 'First'.length });
   await expect(preview(page)).toContainText('Last line');
   await preview(page).evaluate((article) => {

@@ -63,7 +63,10 @@ function narrow(element: HTMLElement): void {
 function withoutHandlers(html: string): string {
   if (!/\bon[a-z]{3,30}\s*=/i.test(html)) return html;
   return html.replace(/<[a-z][^<>]*/gi, (tag) =>
-    tag.replace(/("[^"]*"|'[^']*')|(?<=[\s"'/])on(?=[a-z]{3,30}\s*=)/gi, (_, value?: string) => value ?? 'no-'),
+    tag.replace(
+      /("[^"]*"|'[^']*')|(?<=[\s"'/])on(?=[a-z]{3,30}\s*=)/gi,
+      (_, value?: string) => value ?? 'no-',
+    ),
   );
 }
 
