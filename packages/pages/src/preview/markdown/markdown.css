@@ -1,3 +1,8 @@
+/* Matches the height of Nunito's small letters. */
+.preview-markdown .katex {
+  font-size: 1.14em;
+}
+
 /* The pieces of a huge block meet without a seam. */
 .preview :is(p, ul, ol, li, blockquote)[data-continued] {
   margin-top: 0;

@@ -24,6 +24,8 @@ export const EXTRA_MACROS: Readonly<Record<string, string>> = {
   '\\shoveright': '#1',
   '\\displaylines': '\\begin{gathered}#1\\end{gathered}',
   '\\eqalign': '\\begin{aligned}#1\\end{aligned}',
+  // Authors escape it to keep it from Markdown's emphasis.
+  '\\*': '*',
   '\\displaybreak': '',
   '\\hfill': '',
   '\\protect': '',
@@ -69,6 +71,10 @@ function withoutRelationColumn(rows: string): string {
   });
 }
 
+/** MathJax takes these characters literally in plain text, as in `\text{max_size}`. */
+const withTextEscaped = (text: string): string =>
+  text.replace(/(?<!\\)(?:[_&%]|#(?![\d#]))/g, '\\$&');
+
 export function inKatexTerms(source: string): string {
   let tex = '';
   let at = 0;
@@ -77,6 +83,7 @@ export function inKatexTerms(source: string): string {
     at = definition.to;
   }
   return (tex + source.slice(at))
+    .replace(/\\text(?:rm|tt|it|bf|sf)?\{(?:[^{}$\\\n]|\\[^a-z({}])*\}/gi, withTextEscaped)
     .replace(/\\begin\s*\{eqnarray\*?\}.*/s, withoutRelationColumn)
     .replace(
       ENVIRONMENT_EDGE,

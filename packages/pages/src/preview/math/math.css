@@ -5,3 +5,21 @@
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
+
+/* A wide formula pushes its number along, where KaTeX would lay one over the other. */
+.katex-display > .katex > .katex-html:has(> .katex-tag) {
+  box-sizing: border-box;
+  width: max-content;
+  min-width: 100%;
+  padding-right: 3em;
+}
+
+/* An invisible letter at each end keeps a bracket or a comma on the same line as its formula. */
+[data-math='inline'] .katex-html > .katex-base:is(:first-child, :last-child) {
+  display: inline;
+}
+
+[data-math='inline'] .katex-html > .katex-base:first-child::before,
+[data-math='inline'] .katex-html > .katex-base:last-child::after {
+  content: '\2063';
+}

@@ -2,7 +2,8 @@ import Slugger from 'github-slugger';
 import type { Links } from 'marked';
 
 import { lexInline, noLinks } from '../syntax/lex';
-import { plainText, withEmoji } from '../syntax/plainText';
+import { withEmoji } from '../syntax/htmlText';
+import { plainText } from '../syntax/plainText';
 import type { Fact } from './segment';
 
 /** A place that a link can lead to. */
@@ -70,7 +71,7 @@ export class Survey {
         const isPlain = !/[\\`*_~[<&$]/.test(fact.source);
         const text = isPlain ? fact.source : plainText(lexInline(fact.source, this.links));
         const title = withEmoji(text).replace(/\s+/g, ' ').trim();
-        return { fact, id: this.slugger.slug(text), title };
+        return { fact, id: fact.id ?? this.slugger.slug(text), title };
       }
       case 'citation': {
         const footnote = this.footnotes.get(fact.label);

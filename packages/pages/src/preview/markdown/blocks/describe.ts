@@ -33,7 +33,7 @@ function factsIn(token: NoteToken, line: number): Fact[] {
   if (token.type === 'def') {
     facts.push({ kind: 'link', label: token.tag, href: token.href, title: token.title });
   } else if (token.type === 'heading') {
-    facts.push({ kind: 'heading', line, level: token.depth, source: token.text, inHtml: false });
+    facts.push({ kind: 'heading', line, level: token.depth, source: token.text, id: token.id });
   } else if (token.type === 'footnote' || token.type === 'citation') {
     facts.push({ kind: token.type, line, label: token.label });
   }

@@ -2,7 +2,6 @@ import { decodeHTMLStrict } from 'entities/decode';
 import { Renderer } from 'marked';
 
 import { codeHtml, escapeHtml } from '../../markup';
-import { withEmoji } from '../syntax/plainText';
 import { childrenOf, type CutEnds, type TokenOf } from '../syntax/tokens';
 import type { References } from './References';
 
@@ -78,11 +77,7 @@ export class NoteRenderer extends Renderer {
   }
 
   override html(token: TokenOf<'html'>): string {
+    if ('tokens' in token) return this.parser.parseInline(childrenOf(token));
     return !token.block && SWALLOWING_TAG.test(token.text) ? escapeHtml(token.text) : token.text;
-  }
-
-  override text(token: TokenOf<'text' | 'escape'>): string {
-    const html = super.text(token);
-    return token.type === 'text' && !token.tokens && !token.escaped ? withEmoji(html) : html;
   }
 }

@@ -36,7 +36,7 @@ export class References {
 
   headingId(heading: TokenOf<'heading'>): string {
     const id = this.take(({ fact }) => fact.kind === 'heading' && !fact.inHtml);
-    return id ?? slug(plainText(childrenOf(heading)));
+    return id ?? heading.id ?? slug(plainText(childrenOf(heading)));
   }
 
   citation({ label, raw }: TokenOf<'citation'>): string {
@@ -51,7 +51,7 @@ export class References {
     const { number = 0, citations = 0 } = this.survey.footnotes.get(label) ?? {};
     const backLinks = Array.from({ length: citations }, (_, index) => {
       const link = `href="${hrefTo(citationId(label, index + 1))}" aria-label="Back to the text"`;
-      return ` <a data-md="back" ${link}>↩\uFE0E${index > 0 ? `<sup>${index + 1}</sup>` : ''}</a>`;
+      return `&nbsp;<a data-md="back" ${link}>↩\uFE0E${index > 0 ? `<sup>${index + 1}</sup>` : ''}</a>`;
     }).join('');
     const content = body.replace(/(?:<\/p>\n)?$/, (end) => backLinks + end);
     const kinds = ['footnote', opensRun && 'first', !number && 'uncited'].filter(Boolean).join(' ');

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import { parse } from 'yaml';
 
 import { codeHtml, escapeHtml } from '../../markup';
@@ -7,7 +8,7 @@ const isNested = (value: unknown): value is object => typeof value === 'object' 
 
 function valueHtml(value: unknown): string {
   if (Array.isArray(value)) return value.map(valueHtml).join(value.some(isNested) ? '<br>' : ', ');
-  if (!isNested(value)) return typeof value === 'string' ? escapeHtml(value) : '';
+  if (!isNested(value)) return typeof value === 'string' ? escapeHtml(decodeHTMLStrict(value)) : '';
   return Object.entries(value)
     .map(([key, inner]) => `<b>${escapeHtml(key)}:</b> ${valueHtml(inner)}`)
     .join('<br>');
@@ -22,7 +23,7 @@ export function frontMatterHtml({ text, language }: TokenOf<'frontMatter'>): str
     if (!isNested(fields)) return codeHtml(text, language);
     const rows = Object.entries(fields).map(
       ([key, value]) =>
-        `<tr><th scope="row">${escapeHtml(key)}</th><td>${valueHtml(value)}</td></tr>`,
+        `<tr><th scope="row">${escapeHtml(key)}</th><td dir="auto">${valueHtml(value)}</td></tr>`,
     );
     return `<table data-md="front-matter"><tbody>${rows.join('')}</tbody></table>\n`;
   } catch {

@@ -5,6 +5,7 @@ import { loosen, markCutEnds, PROSE_LEAD } from '../blocks/pieces';
 import type { Segment } from '../blocks/segment';
 import type { Survey } from '../blocks/Survey';
 import { withinTags } from '../syntax/htmlTags';
+import { withEmoji } from '../syntax/htmlText';
 import { lexFully } from '../syntax/lex';
 import type { NoteToken, OwnToken, TokenOf } from '../syntax/tokens';
 import { frontMatterHtml } from './frontMatter';
@@ -56,7 +57,7 @@ function contentHtml(text: string, segment: Segment, survey: Survey): string {
       childTokens: {},
     },
   });
-  const html = parser.parse(tokens);
+  const html = withEmoji(parser.parse(tokens));
   return lead ? html.replace(`${PROSE_LEAD}\n`, '') : html;
 }
 

@@ -1,12 +1,15 @@
 import { Tokenizer, type Tokens } from 'marked';
 
 import { blockFormula, inlineFormula, LITERAL, replaceFormulas } from './formulas';
-import { countLines, lineStarts, type OwnToken } from './tokens';
+import { aroundFormulas } from './htmlText';
+import { countLines, lineStarts, type OwnToken, type TokenOf } from './tokens';
 
 const ALERT = /^ {0,3}\[!(note|tip|important|warning|caution)\][+-]?(?:[ \t]+(.*))?(?=\n|$)/i;
 const FOOTNOTE_START = /^ {0,3}\[\^([^\]\s]{1,100})\]:[ \t]*/;
 const FOOTNOTE_BODY =
   /^.*(?:\n(?![ \t]*(?:\n|$)| ?(?:\[[^\]\n]+\]:|#{1,6} |[<>]|[-*+] |\d+[.)] |```|~~~|---)).*|\n(?:[ \t]*\n)+(?: {2}|\t)[ \t]*\S.*)*/;
+const HEADING_WITH_ID = /^( {0,3}#{1,6} .*) \{#([^\s{}]+)\}[ \t]*(?=\n|$)/;
+const ASKS_FOR_MARKDOWN = /\smarkdown=["']?(?:1|span|block)/;
 const OWN_BLOCK_HINT = /\$\$|\n {0,3}(?:\\\[|\\begin\{|\[\^)/;
 const OWN_BLOCK_OR_LITERAL = new RegExp(`\\n {0,3}(?=[$\\\\[])|\\$|${LITERAL.source}`, 'g');
 const TABLE_LINES = /^.+\n {0,3}([-:|][-:| \t]*)(?:\n.+)*/;
@@ -45,7 +48,13 @@ function interruptionIn(prose: string, source: string): number | undefined {
  */
 export class BlockTokenizer extends Tokenizer {
   override html(source: string): Tokens.HTML | undefined {
-    return (this.ownBlock(source) as Tokens.HTML | undefined) ?? super.html(source);
+    return (this.ownBlock(source) as Tokens.HTML | undefined) ?? this.htmlBlock(source);
+  }
+
+  override heading(source: string): TokenOf<'heading'> | undefined {
+    const [raw, title = '', id] = HEADING_WITH_ID.exec(source) ?? [];
+    const heading = super.heading(raw ? title : source);
+    return raw && heading ? { ...heading, raw, id } : heading;
   }
 
   override paragraph(source: string): Tokens.Paragraph | undefined {
@@ -79,6 +88,16 @@ export class BlockTokenizer extends Tokenizer {
     if (!end) return prose;
     this.lexer.inlineQueue.pop();
     return read(source.slice(0, end));
+  }
+
+  private htmlBlock(source: string): Tokens.HTML | undefined {
+    const html = super.html(source);
+    if (!html) return undefined;
+    if (ASKS_FOR_MARKDOWN.test(html.raw))
+      return Object.assign(html, { tokens: this.lexer.inline(html.text) });
+    return /[$\\]/.test(html.raw)
+      ? Object.assign(html, { tokens: aroundFormulas(html.text) })
+      : html;
   }
 
   private ownBlock(source: string): OwnToken | undefined {

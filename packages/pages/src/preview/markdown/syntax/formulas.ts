@@ -20,17 +20,16 @@ const ENVIRONMENT =
   /^(\\begin\{((?:equation|(?:fl)?align(?:at|ed)?|gather(?:ed)?|multline|eqnarray|displaymath|split|cases|array|[pbBvV]?matrix|CD)\*?)\}[^]*?\\end\{\2\})/;
 const REFERENCE = /^(\\eqref\{[^{}]+\})/;
 
-const TEX_SIGN = /\\[a-zA-Z]|(?<!\\)[\^_]/;
+const TEX_SIGN = /\\[a-zA-Z]|(?<![\\[])\^|_\{|\s[=<>+]\s/;
 const ORDINARY_WORD = /\p{Ll}{3}|\p{Lo}{2}/u;
 
 // `\(` and `\[` are also Markdown's escapes, as in `\[1\]` or `\(see below\)`, so the content decides.
-const fitsParentheses = (tex: string): boolean =>
-  TEX_SIGN.test(tex) || /\s[=<>+]\s/.test(tex) || !ORDINARY_WORD.test(tex);
+const fitsParentheses = (tex: string): boolean => TEX_SIGN.test(tex) || !ORDINARY_WORD.test(tex);
 
 const fitsBrackets = (tex: string): boolean =>
   TEX_SIGN.test(tex) ||
-  /^\n|\s[=<>+]\s/.test(tex) ||
-  (!ORDINARY_WORD.test(tex) && /[\w)|!'][=<>+*][\w(|-]|\w\(\w|^ .*\w.* $/.test(tex));
+  tex.startsWith('\n') ||
+  (!ORDINARY_WORD.test(tex) && /[\w)|!'][=<>+*_][\w(|-]|\w\(\w|^ .*\w.* $/.test(tex));
 
 /** Pandoc's rule: no space just inside either dollar, and no digit just after the second. */
 const fitsDollars = (tex: string): boolean => !/(?<!\\)\s$|<\/[a-z]/i.test(tex);
@@ -79,18 +78,23 @@ export function blockFormula(source: string): Formula | undefined {
 
 const FORMULA_OR_LITERAL = new RegExp(`\\$|${LITERAL.source}`, 'g');
 
-/** Replaces each formula in a run of inline text. */
-export function replaceFormulas(
-  text: string,
-  replace: (raw: string, at: number) => string,
-): string {
+/** The formulas in a run of inline text, with their offsets. */
+export function* formulasIn(text: string): Generator<{ formula: Formula; at: number }> {
+  let end = 0;
+  for (const { index: at } of text.matchAll(FORMULA_OR_LITERAL)) {
+    const formula = at >= end && inlineFormula(text.slice(at));
+    if (!formula) continue;
+    yield { formula, at };
+    end = at + formula.raw.length;
+  }
+}
+
+export function replaceFormulas(text: string, replace: (raw: string) => string): string {
   let result = '';
   let copied = 0;
-  for (const { index } of text.matchAll(FORMULA_OR_LITERAL)) {
-    const formula = index >= copied && inlineFormula(text.slice(index));
-    if (!formula) continue;
-    result += text.slice(copied, index) + replace(formula.raw, index);
-    copied = index + formula.raw.length;
+  for (const { formula, at } of formulasIn(text)) {
+    result += text.slice(copied, at) + replace(formula.raw);
+    copied = at + formula.raw.length;
   }
   return result + text.slice(copied);
 }

@@ -1,13 +1,6 @@
 import { decodeHTML } from 'entities/decode';
-import { nameToEmoji } from 'gemoji';
 
 import { childrenOf, type NoteToken } from './tokens';
-
-export function withEmoji(text: string): string {
-  return text.replace(/(?<![\dA-Z]):([\w+-]+):/g, (code, name: string) =>
-    Object.hasOwn(nameToEmoji, name) ? (nameToEmoji[name] as string) : code,
-  );
-}
 
 function textOf(token: NoteToken): string {
   switch (token.type) {

@@ -19,7 +19,8 @@ export interface CutEnds {
   columns?: readonly number[];
 }
 
-export type NoteToken = (MarkedToken | OwnToken) & CutEnds;
+/** `id` is the one that a heading gives itself with `{#id}`. */
+export type NoteToken = (MarkedToken | OwnToken) & CutEnds & { id?: string };
 
 export type TokenOf<Type extends NoteToken['type']> = Extract<NoteToken, { type: Type }>;
 
