@@ -2,7 +2,7 @@ import { Refusal } from '../refusal';
 import type { FileStore } from './storage';
 
 /** File systems refuse writes while they still report a little room. */
-const RESERVE_BYTES = 4 * 1024 * 1024;
+export const RESERVE_BYTES = 4 * 1024 * 1024;
 
 /**
  * What to throw for a failed write. A full disk has no error code, so the free space decides.
