@@ -10,6 +10,8 @@ import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicencesScreen } from '../screens/about/LicencesScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { EditorScreen } from '../screens/editor/EditorScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ViewerScreen } from '../screens/viewer/ViewerScreen';
@@ -73,6 +75,8 @@ export function ScreenStack(): ReactElement {
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Viewer" component={ViewerScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>

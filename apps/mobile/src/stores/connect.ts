@@ -5,11 +5,13 @@ import { openLibrary } from '@foxleaf/core/library/openLibrary';
 import { createDrafts } from '@foxleaf/core/saving/createDrafts';
 import { openSearchIndex } from '@foxleaf/core/search/openSearchIndex';
 
+import { connectBackupStore } from './backupStore';
 import { dismissDialog } from './dialogStore';
 import { connectDraftStore } from './draftStore';
 import { connectImportStore } from './importStore';
 import { connectIndexStore } from './indexStore';
 import { connectLibraryStore } from './libraryStore';
+import { connectRestoreStore } from './restoreStore';
 import { connectSearchStore } from './searchStore';
 import { provideServices, services } from './services';
 import { connectSettingsStore } from './settingsStore';
@@ -52,6 +54,8 @@ export async function connect(device: DeviceParts): Promise<Unsubscribe> {
     connectIndexStore(),
     connectSearchStore(),
     connectImportStore(),
+    connectBackupStore(),
+    connectRestoreStore(),
     saveOnBackgrounding(),
     dismissDialog,
     dismissToast,

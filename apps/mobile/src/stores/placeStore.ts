@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import type { Unsubscribe } from '@foxleaf/core/async/emitter';
+
 import type { StackRoutes, TabRoutes } from '../navigation/routes';
 
 /** Where the user is. The tabs and the stack are separate trees, and learn of each other here. */
@@ -36,4 +38,10 @@ export function foldList(listFolded: boolean): void {
 
 export function forgetPlace(): void {
   usePlaceStore.setState(usePlaceStore.getInitialState());
+}
+
+export function whenLeaving(screen: PlaceState['screen'], listener: () => unknown): Unsubscribe {
+  return usePlaceStore.subscribe((place, before) => {
+    if (before.screen === screen && place.screen !== screen) listener();
+  });
 }

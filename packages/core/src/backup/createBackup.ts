@@ -56,11 +56,11 @@ async function deliver({ library, folder }: BackupOrder, job: Job, path: string,
   }
 }
 
-/** Null when cancelled. Throws a `Problem`. Either way the folder is left as it was. */
+/** Null when cancelled. Then, and after a failure, the folder is left as it was. */
 export function createBackup(order: BackupOrder): Promise<FinishedBackup | null> {
   const { library, folder, appVersion } = order;
   const files = library.storage;
-  return runJob(order, "Couldn't write the backup", async (job) => {
+  return runJob(order, async (job) => {
     await saveDrafts(order);
     const createdAt = Date.now();
     const snapshot = await library.snapshot();

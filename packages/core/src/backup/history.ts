@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import type { Unsubscribe } from '../async/emitter';
@@ -7,7 +8,7 @@ import { writeAtomically } from '../storage/writing';
 import { decodeText } from '../text/decode';
 
 const PATH = 'backup.json';
-const REMIND_AFTER_MS = 14 * 24 * 60 * 60 * 1000;
+const REMIND_AFTER_DAYS = 14;
 
 const historySchema = z.object({
   lastBackupAt: z.number().nullable(),
@@ -26,8 +27,10 @@ export interface HistoryKeeper {
   readonly stop: Unsubscribe;
 }
 
-export function isReminderDue({ changedAt }: History, now: number): boolean {
-  return changedAt !== null && now - changedAt >= REMIND_AFTER_MS;
+export function isReminderDue({ changedAt }: History, today: number): boolean {
+  return (
+    changedAt !== null && !dayjs(changedAt).add(REMIND_AFTER_DAYS, 'day').isAfter(today, 'day')
+  );
 }
 
 /** With no readable history, the library counts as never backed up. */

@@ -36,7 +36,7 @@ async function contentsOf(zip: Zip): Promise<Pick<OpenBackup, 'manifest' | 'file
   return { manifest, files };
 }
 
-/** Null when cancelled. Throws a `Problem`. The library is not touched. */
+/** Null when cancelled. The library is not touched. */
 export function inspectBackup(
   library: Library,
   file: PickedFile,
@@ -45,7 +45,7 @@ export function inspectBackup(
   const { storage } = library;
   const path = library.scratchPath();
   const close = (): Promise<void> => discard(storage, path);
-  return runJob(watcher, "Couldn't read that file", async (job) => {
+  return runJob(watcher, async (job) => {
     try {
       const statedSize = file.size ?? 0;
       job.begin('fetching', statedSize);

@@ -1,4 +1,3 @@
-import { problemOf } from './problems';
 import { createPacer } from '../async/pacing';
 import type { Item } from '../items/item';
 
@@ -70,20 +69,19 @@ export class Job {
 
   private report(progress: Progress): void {
     this.progress = progress;
-    this.watcher.onProgress?.(progress);
+    if (!this.watcher.signal?.aborted) this.watcher.onProgress?.(progress);
   }
 }
 
-/** Null when the job was cancelled. Any other failure is thrown as a `Problem`. */
+/** Null when the job was cancelled. */
 export async function runJob<Result>(
   watcher: Watcher,
-  fallbackHeadline: string,
   task: (job: Job) => Promise<Result>,
 ): Promise<Result | null> {
   try {
     return await task(new Job(watcher));
   } catch (error) {
     if (watcher.signal?.aborted) return null;
-    throw problemOf(error, fallbackHeadline);
+    throw error;
   }
 }

@@ -68,19 +68,22 @@ export async function findFiles(
   const files: BackedUpFile[] = [];
   const missing = new Set(items);
   const unclaimed = new Set(entries);
+  let alike: Item[] = [];
   for (const { nameOf, keyOf } of SPELLINGS) {
     if (missing.size === 0) break;
     const top = nameOf(manifest).slice(0, -MANIFEST_NAME.length);
     const offered = await byKey(unclaimed, (entry) => keyOf(nameOf(entry), entry.size));
-    const wanted = await byKey(missing, (item) => keyOf(top + item.storagePath, item.sizeBytes));
-    for (const [key, item] of wanted) {
+    const itemKey = (item: Item): string => keyOf(top + item.storagePath, item.sizeBytes);
+    for (const [key, item] of await byKey(missing, itemKey)) {
       const entry = offered.get(key);
       if (!item || !entry) continue;
       files.push({ item, entry });
       missing.delete(item);
       unclaimed.delete(entry);
     }
+    alike = [...missing].filter((item) => offered.get(itemKey(item)) === null);
   }
+  if (alike.length > 0) throw problems.garbledNames(alike);
   if (missing.size > 0) throw problems.missing([...missing]);
   return files.sort((a, b) => a.entry.headerAt - b.entry.headerAt);
 }

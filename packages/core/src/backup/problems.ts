@@ -6,7 +6,6 @@ import { RESERVE_BYTES } from '../storage/writing';
 import { countLabel, sizeLabel } from '../text/labels';
 import { ZipError, type ZipFault } from '../zip/zipError';
 
-const NAMES_SHOWN = 3;
 const LIMIT = sizeLabel(LIMITS.backupBytes);
 const ANOTHER_COPY = 'Try another copy of it, or an earlier backup.';
 
@@ -21,8 +20,8 @@ export class Problem extends Refusal {
 }
 
 /** `“Ash”, “Elm”, “Fir” and 2 more`. */
-function namesOf(items: readonly Item[]): string {
-  const names = items.slice(0, NAMES_SHOWN).map((item) => `“${shownNameOf(item)}”`);
+export function namesOf(items: readonly Item[], shown = 3): string {
+  const names = items.slice(0, shown).map((item) => `“${shownNameOf(item)}”`);
   const others = items.length - names.length;
   return names.join(', ') + (others > 0 ? ` and ${countLabel(others, 'more', 'more')}` : '');
 }
@@ -41,7 +40,10 @@ export const problems = {
       `A backup must be under ${LIMIT}, and this one needs ${sizeLabel(bytes)}. Share your largest files to a safe place, delete them here, then try again.`,
     ),
   writtenWrongly: (): Problem =>
-    new Problem("The backup didn't pass its check", "This device didn't store it whole. Try again."),
+    new Problem(
+      "The backup didn't pass its check",
+      "This device didn't store it whole. Try again.",
+    ),
   folderRefused: (): Problem =>
     new Problem("Couldn't write to that folder", 'It may be full or offline. Try another folder.'),
   partlyDelivered: (): Problem =>
@@ -60,6 +62,11 @@ export const problems = {
     new Problem(
       `${items.length === 1 ? 'A file is' : 'Files are'} missing from this backup`,
       `It lists ${namesOf(items)}, which Foxleaf can't find in the zip. ${ANOTHER_COPY}`,
+    ),
+  garbledNames: (items: readonly Item[]): Problem =>
+    new Problem(
+      "Some files in this zip can't be told apart",
+      `It lacks the exact names of ${namesOf(items)}. Restore the original zip, or zip the backup again with 7-Zip.`,
     ),
   altered: (items: readonly Item[]): Problem =>
     new Problem(

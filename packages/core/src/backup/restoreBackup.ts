@@ -36,7 +36,7 @@ async function stage(
   return staged;
 }
 
-/** Null when cancelled. Throws a `Problem`. Either way the library is left as it was. */
+/** Null when cancelled. Then, and after a failure, the library is left as it was. */
 export function restoreBackup(
   library: Library,
   backup: OpenBackup,
@@ -45,7 +45,7 @@ export function restoreBackup(
 ): Promise<RestoreOutcome | null> {
   const { storage } = library;
   const { items, settings } = backup.manifest;
-  return runJob(watcher, "Couldn't restore this backup", async (job) => {
+  return runJob(watcher, async (job) => {
     job.begin('unpacking', workOf(items));
     const wanted = mode === 'merge' ? items.filter(({ id }) => !library.item(id)) : items;
     if (mode === 'merge') checkItemLimit(library.items().length + wanted.length);

@@ -10,7 +10,10 @@ export function sizeLabel(bytes: number): string {
 
 const NUMBERS = new Intl.NumberFormat('en-US');
 
+/** `2,399`. */
+export const numberLabel = (count: number): string => NUMBERS.format(count);
+
 /** `1 word`, `2,399 characters`. */
 export function countLabel(count: number, one: string, many = `${one}s`): string {
-  return `${NUMBERS.format(count)} ${count === 1 ? one : many}`;
+  return `${numberLabel(count)} ${count === 1 ? one : many}`;
 }

@@ -29,7 +29,7 @@ export interface ZipEntry {
 }
 
 function extraField(extra: Uint8Array, id: number): Uint8Array | null {
-  for (let at = 0; at + 4 <= extra.length; ) {
+  for (let at = 0; at + 4 <= extra.length;) {
     const end = at + 4 + numberAt(extra, at + 2, 2);
     if (numberAt(extra, at, 2) === id) return extra.subarray(at + 4, end);
     at = end;
@@ -67,7 +67,7 @@ function entryOf(record: Uint8Array, nameBytes: Uint8Array, extra: Uint8Array): 
 export async function readDirectory(readAt: ReadAt, directory: ByteRange): Promise<ZipEntry[]> {
   const pace = createPacer();
   const entries: ZipEntry[] = [];
-  for (let at = directory.start; at < directory.start + directory.length; ) {
+  for (let at = directory.start; at < directory.start + directory.length;) {
     if (entries.length === MOST_ENTRIES) throw new ZipError('too-large');
     const record = await readAt(at, RECORD.bytes);
     if (numberAt(record, 0, 4) !== RECORD.signature) throw new ZipError('damaged');

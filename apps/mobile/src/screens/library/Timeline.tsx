@@ -11,6 +11,7 @@ import { useTabInSight } from '../../hooks/useTabInSight';
 import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
 import { useSystemStore } from '../../stores/systemStore';
+import { BackupReminder } from '../backup/BackupReminder';
 
 const GLIDE = LinearTransition.duration(280);
 const GLIDE_WINDOW_MS = 1000;
@@ -61,6 +62,7 @@ export function Timeline({ items }: { readonly items: readonly Item[] }): ReactE
           />
         );
       }}
+      ListHeaderComponent={BackupReminder}
       itemLayoutAnimation={gliding ? GLIDE : undefined}
       windowSize={9}
       contentContainerStyle={styles.content}
