@@ -4,27 +4,41 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from './AppText';
 import { Fox } from './Fox';
 import { useIsShort } from '../hooks/useIsShort';
-import type { FoxMood } from '../theme/fox';
-import { space } from '../theme/metrics';
+import { FOX_CANVAS, type FoxMood } from '../theme/fox';
+import { FLOATING_BUTTON_ROOM, space } from '../theme/metrics';
+
+/** The height of a title, a tab bar, the words and two buttons. */
+const ALL_BUT_THE_FOX = 400;
+const SMALLEST_FOX = 88;
 
 interface EmptyStateProps {
   readonly mood: FoxMood;
   readonly title: string;
   readonly text?: string;
+  /** Leaves room at the foot for the floating button. */
+  readonly aboveButton?: boolean;
   /** What to do next, usually buttons. */
   readonly children?: ReactNode;
 }
 
 /** Fills its parent. On a phone held sideways the fox sits beside the words. */
-export function EmptyState({ mood, title, text, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  mood,
+  title,
+  text,
+  aboveButton,
+  children,
+}: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
   const sideways = useIsShort();
+  const foot = aboveButton && !sideways ? FLOATING_BUTTON_ROOM : space.md;
+  const room = sideways ? height / 2 : height - ALL_BUT_THE_FOX - foot;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, sideways && styles.sideways]}
+      contentContainerStyle={[styles.content, sideways && styles.sideways, { paddingBottom: foot }]}
     >
-      <Fox mood={mood} size={height < 700 ? 160 : 220} />
+      <Fox mood={mood} size={Math.min(FOX_CANVAS, Math.max(SMALLEST_FOX, room))} />
       <View style={styles.words}>
         <AppText role="heading" aria-level={2} variant="title" centered>
           {title}
@@ -47,7 +61,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingTop: space.sm,
   },
   sideways: { flexDirection: 'row', gap: space.xl },
   words: { flexShrink: 1, width: '100%', maxWidth: 326, gap: space.sm },

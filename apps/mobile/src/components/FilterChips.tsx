@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Filter } from '@foxleaf/core/items/fileTypes';
 
@@ -18,6 +18,8 @@ const CHIPS = [
   { choice: 'other', label: 'Other', fill: 'otherTint', ink: 'otherInk' },
 ] as const;
 
+/** In a narrower window, all five fit only without their dots. */
+const DOTS_FROM = 360;
 const CHOSEN = { fill: 'ink', ink: 'page' } as const;
 
 interface FilterChipsProps {
@@ -28,6 +30,7 @@ interface FilterChipsProps {
 /** Runs from edge to edge, and brings its own side margins. */
 export function FilterChips({ value, onChange }: FilterChipsProps): ReactElement {
   const { colors } = useTheme();
+  const dotted = useWindowDimensions().width >= DOTS_FROM;
   return (
     <ScrollView
       horizontal
@@ -49,7 +52,7 @@ export function FilterChips({ value, onChange }: FilterChipsProps): ReactElement
               style={styles.target}
             >
               <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
-                {chip.choice !== 'all' && (
+                {dotted && chip.choice !== 'all' && (
                   <View style={[styles.dot, { backgroundColor: colors[ink] }]} />
                 )}
                 <AppText variant="label" tone={ink}>

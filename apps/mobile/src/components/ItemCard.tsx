@@ -78,14 +78,16 @@ export function ItemCard({ item, ...given }: ItemCardProps): ReactElement {
     >
       <KindTile type={type} />
       <View style={styles.words}>
-        <View style={styles.line}>
-          <AppText variant="cardTitle" numberOfLines={1} style={styles.stretched}>
+        <View style={styles.head}>
+          <AppText variant="cardTitle" numberOfLines={2} style={styles.stretched}>
             {title}
           </AppText>
-          {item.pinned && <Icon name="pin" size={13} />}
-          <AppText variant="meta" tone="softInk" maxFontSizeMultiplier={1.3}>
-            {time}
-          </AppText>
+          <View style={[styles.line, styles.time]}>
+            {item.pinned && <Icon name="pin" size={13} />}
+            <AppText variant="meta" tone="softInk" maxFontSizeMultiplier={1.3}>
+              {time}
+            </AppText>
+          </View>
         </View>
         {body ? (
           <AppText variant="excerpt" tone="softInk" numberOfLines={given.body ? undefined : 2}>
@@ -107,6 +109,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12, padding: 12, borderWidth: 2, borderRadius: radius.card },
   words: { flex: 1, gap: 2, marginTop: -2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  time: { marginTop: 3 },
   foot: { marginTop: 1 },
   stretched: { flex: 1, marginRight: space.xs },
 });

@@ -25,9 +25,9 @@ interface RowProps {
 export function Row({ label, icon, detail, value, children, onPress }: RowProps): ReactElement {
   const { colors } = useTheme();
   const content = (
-    <>
-      {icon && <Icon name={icon} color={colors.accent} />}
-      <View style={styles.body}>
+    <View style={styles.body}>
+      <View style={styles.lead}>
+        {icon && <Icon name={icon} color={colors.accent} />}
         <View style={styles.words}>
           <AppText variant="row">{label}</AppText>
           {detail ? (
@@ -36,14 +36,14 @@ export function Row({ label, icon, detail, value, children, onPress }: RowProps)
             </AppText>
           ) : null}
         </View>
-        {value ? (
-          <AppText variant="excerpt" tone="softInk" style={styles.value}>
-            {value}
-          </AppText>
-        ) : null}
-        {children}
       </View>
-    </>
+      {value ? (
+        <AppText variant="excerpt" tone="softInk" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
@@ -76,8 +76,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  lead: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flexShrink: 1, paddingVertical: space.sm },
   value: { flexShrink: 1 },
 });

@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useHasRail } from '../hooks/useHasRail';
 import { usePresence } from '../hooks/usePresence';
 import { useTheme } from '../hooks/useTheme';
 import { dismissToast, useToastStore } from '../stores/toastStore';
+import { palettes } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
 
 const BASE_MS = 3000;
@@ -20,6 +22,7 @@ const ICON_TONES = { info: 'accent', success: 'success', error: 'danger' } as co
 export function ToastHost(): ReactElement | null {
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
+  const lift = useHasRail() ? ABOVE_BARS / 2 : ABOVE_BARS;
   const { latest, visible } = useToastStore();
   const { mounted, progress } = usePresence(visible);
   const rise = useAnimatedStyle(() => ({
@@ -35,17 +38,15 @@ export function ToastHost(): ReactElement | null {
   }, [latest, visible]);
 
   if (!mounted || !latest) return null;
-  const surface = {
-    backgroundColor: dark ? colors.well : colors.card,
-    borderColor: colors.line,
-    boxShadow: `0 6px 20px ${colors.shadow}`,
-  };
+  // In the other theme's colours, to stand out from the cards under it.
+  const inverse = dark ? palettes.light : palettes.dark;
+  const surface = { backgroundColor: inverse.well, boxShadow: `0 6px 20px ${colors.shadow}` };
   return (
-    <KeyboardStickyView style={[styles.dock, { bottom: insets.bottom + ABOVE_BARS }]}>
+    <KeyboardStickyView style={[styles.dock, { bottom: insets.bottom + lift }]}>
       <Animated.View style={rise}>
         <View accessible role="alert" style={[styles.toast, surface]}>
-          <Icon name={latest.tone} color={colors[ICON_TONES[latest.tone]]} />
-          <AppText style={styles.message}>{latest.message}</AppText>
+          <Icon name={latest.tone} color={inverse[ICON_TONES[latest.tone]]} />
+          <AppText style={[styles.message, { color: inverse.ink }]}>{latest.message}</AppText>
         </View>
       </Animated.View>
     </KeyboardStickyView>
@@ -67,7 +68,6 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     paddingHorizontal: space.md,
     paddingVertical: 12,
-    borderWidth: 1,
     borderRadius: radius.dialog,
   },
   message: { flexShrink: 1 },

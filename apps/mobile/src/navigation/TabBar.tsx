@@ -7,7 +7,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Tappable } from '../components/Tappable';
-import { useIsShort } from '../hooks/useIsShort';
+import { useHasRail } from '../hooks/useHasRail';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTheme } from '../hooks/useTheme';
 import { foldList, usePlaceStore } from '../stores/placeStore';
@@ -21,12 +21,6 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Search: 'search',
   Settings: 'settings',
 };
-
-/** The tabs stand at the side in three columns, and on a phone held sideways. */
-export function useHasRail(): boolean {
-  const wide = useIsWide();
-  return useIsShort() || wide;
-}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { Unsubscribe } from '@foxleaf/core/async/emitter';
+import { fileTypeOf, type Filter } from '@foxleaf/core/items/fileTypes';
 import type { Item } from '@foxleaf/core/items/item';
 
 import { services } from './services';
@@ -8,9 +9,15 @@ import { services } from './services';
 interface LibraryState {
   /** Pinned first, then newest modified. */
   readonly items: readonly Item[];
+  readonly filter: Filter | 'all';
+  setFilter(filter: Filter | 'all'): void;
 }
 
-export const useLibraryStore = create<LibraryState>(() => ({ items: [] }));
+export const useLibraryStore = create<LibraryState>((set) => ({
+  items: [],
+  filter: 'all',
+  setFilter: (filter) => set({ filter }),
+}));
 
 export function useItem(id: string | undefined): Item | undefined {
   return useLibraryStore(() => (id === undefined ? undefined : services().library.item(id)));
@@ -18,7 +25,13 @@ export function useItem(id: string | undefined): Item | undefined {
 
 export function connectLibraryStore(): Unsubscribe {
   const { library } = services();
-  const mirror = (): void => useLibraryStore.setState({ items: library.items() });
-  mirror();
-  return library.subscribe(mirror);
+  useLibraryStore.setState({ items: library.items(), filter: 'all' });
+  return library.subscribe((event) =>
+    useLibraryStore.setState(({ filter }) => {
+      // A filter that hid something just added would make it seem lost.
+      const hides =
+        event.type === 'added' && event.items.some((item) => fileTypeOf(item).filter !== filter);
+      return { items: library.items(), filter: hides ? 'all' : filter };
+    }),
+  );
 }

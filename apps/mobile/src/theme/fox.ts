@@ -13,6 +13,7 @@ const BLUSH = '#FFC2B0';
 const TONGUE = '#F0797B';
 const LEAF = '#6DB57F';
 const VEIN = '#3B8253';
+const GLASS = '#BFE0F5';
 const GOLD = '#F2B63C';
 
 const shape = (path: string, fill: string): string => `<path d="${path}" fill="${fill}"/>`;
@@ -79,11 +80,16 @@ const EXPRESSIONS: Record<FoxMood, Expression> = {
   },
   sniffing: {
     tilt: -13,
-    eyes: eye(78, 99, 0.9) + eye(124, 99, 0.9),
-    face: line('M72 86l11 1M119 87l11-1', 2.2, SOCKS) + oval(104, 130, 2.6, 3, INK),
+    eyes: eye(78, 99) + eye(124, 99),
+    face:
+      line('M72 86q5-4 11-3M119 83q6-1 11 3', 2.2, SOCKS) +
+      line('M89 121l-6-1M89 126l-5 2M119 121l6-1M119 126l5 2', 1.5, DARK_FUR) +
+      oval(104, 130, 2.4, 2.8, INK),
     scenery:
-      leaf('translate(60 186) rotate(-62) scale(.85)') +
-      line('M41 163q-4-5 1-9t1-9M53 166q-4-5 1-9t1-9', 2.2, DARK_FUR),
+      line('M68 172l17 14', 6, SOCKS) +
+      oval(56, 163, 16, 16, GOLD) +
+      oval(56, 163, 12, 12, GLASS) +
+      line('M49 162q1-5 6-6', 2.2, CREAM),
   },
   puzzled: {
     tilt: 9,

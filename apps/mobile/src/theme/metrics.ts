@@ -7,3 +7,6 @@ export const TARGET = 44;
 
 /** Text and cards stop growing here, however wide the window. */
 export const COLUMN_WIDTH = 680;
+
+/** What content leaves free at its foot, to stay clear of the floating button. */
+export const FLOATING_BUTTON_ROOM = 82;

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fileTypeOf } from '@foxleaf/core/items/fileTypes';
@@ -8,12 +8,10 @@ import { Timeline } from './Timeline';
 import { addNote, importFiles } from '../../actions/addItems';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { FilterChips, type FilterChoice } from '../../components/FilterChips';
+import { FilterChips } from '../../components/FilterChips';
 import { Screen } from '../../components/Screen';
 import { TabTitle } from '../../components/TabTitle';
 import { useLibraryStore } from '../../stores/libraryStore';
-import { services } from '../../stores/services';
-import { space } from '../../theme/metrics';
 
 const NONE_OF_KIND = {
   notes: 'No notes yet',
@@ -38,38 +36,22 @@ export function LibraryScreen(): ReactElement {
 function Welcome(): ReactElement {
   return (
     <EmptyState
+      aboveButton
       mood="welcoming"
       title="A cosy place for your words"
       text="Write in Markdown, text or LaTeX, or bring in any file. It all stays on this device."
     >
       <Button label="Create your first note" icon="edit" onPress={() => addNote('markdown')} />
-      <Button
-        label="Import a file"
-        icon="import"
-        variant="secondary"
-        onPress={importFiles}
-        style={styles.clearOfAdd}
-      />
+      <Button label="Import a file" icon="import" variant="secondary" onPress={importFiles} />
     </EmptyState>
   );
 }
 
 function Shelf(): ReactElement {
-  const items = useLibraryStore((library) => library.items);
-  const [filter, setFilter] = useState<FilterChoice>('all');
+  const { items, filter, setFilter } = useLibraryStore();
   const shown = useMemo(
     () => (filter === 'all' ? items : items.filter((item) => fileTypeOf(item).filter === filter)),
     [filter, items],
-  );
-
-  // A filter that hid something just added would make it seem lost.
-  useEffect(
-    () =>
-      services().library.subscribe((event) => {
-        if (event.type !== 'added') return;
-        if (event.items.some((item) => fileTypeOf(item).filter !== filter)) setFilter('all');
-      }),
-    [filter],
   );
 
   return (
@@ -77,16 +59,12 @@ function Shelf(): ReactElement {
       <FilterChips value={filter} onChange={setFilter} />
       {filter !== 'all' && shown.length === 0 ? (
         <EmptyState
+          aboveButton
           mood="sniffing"
           title={NONE_OF_KIND[filter]}
           text="Tap + to write a note or bring in a file."
         >
-          <Button
-            label="Show everything"
-            variant="secondary"
-            onPress={() => setFilter('all')}
-            style={styles.clearOfAdd}
-          />
+          <Button label="Show everything" variant="secondary" onPress={() => setFilter('all')} />
         </EmptyState>
       ) : (
         <Timeline key={filter} items={shown} />
@@ -97,5 +75,4 @@ function Shelf(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  clearOfAdd: { marginBottom: space.xxl + space.md },
 });

@@ -12,6 +12,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
 import { useSystemStore } from '../../stores/systemStore';
 import { BackupReminder } from '../backup/BackupReminder';
+import { FLOATING_BUTTON_ROOM } from '../../theme/metrics';
 
 const GLIDE = LinearTransition.duration(280);
 const GLIDE_WINDOW_MS = 1000;
@@ -71,6 +72,5 @@ export function Timeline({ items }: { readonly items: readonly Item[] }): ReactE
 }
 
 const styles = StyleSheet.create({
-  // The last card can scroll clear of the floating button.
-  content: { paddingBottom: 80 },
+  content: { paddingBottom: FLOATING_BUTTON_ROOM },
 });
