@@ -47,8 +47,8 @@ export async function createNote(page, note) {
   if (note.title) await expect(row(page, note.title)).toBeVisible();
 }
 
-/** Imports paths, or `{ name, content }`, and returns to the Library. */
-export async function importFiles(page, files) {
+/** Picks paths, or `{ name, content }`, and stays on the Import screen. */
+export async function pickFiles(page, files) {
   await button(page, 'Add').click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Import file').click();
@@ -57,6 +57,11 @@ export async function importFiles(page, files) {
       ? file
       : { name: file.name, mimeType: file.mimeType ?? '', buffer: Buffer.from(file.content) };
   await (await chooser).setFiles(files.map(asUpload));
+}
+
+/** Imports files and returns to the Library. */
+export async function importFiles(page, files) {
+  await pickFiles(page, files);
   await button(page, 'Done').click();
   await expect(button(page, 'Add')).toBeVisible();
 }

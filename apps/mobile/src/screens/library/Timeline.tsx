@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type FlatList, StyleSheet } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { Item } from '@foxleaf/core/items/item';
 import { dayLabel } from '@foxleaf/core/text/dates';
 
 import { TimelineRow } from './TimelineRow';
+import { Gliding, ListCell } from '../../components/ListCell';
 import { useTabInSight } from '../../hooks/useTabInSight';
 import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
@@ -14,7 +14,6 @@ import { useSystemStore } from '../../stores/systemStore';
 import { BackupReminder } from '../backup/BackupReminder';
 import { FLOATING_BUTTON_ROOM } from '../../theme/metrics';
 
-const GLIDE = LinearTransition.duration(280);
 const GLIDE_WINDOW_MS = 1000;
 
 /** Cards glide for what an item's menu does to them, and not as the list loads or scrolls. */
@@ -49,25 +48,27 @@ export function Timeline({ items }: { readonly items: readonly Item[] }): ReactE
     item && (item.pinned ? 'Pinned' : dayLabel(item.updatedAt, today));
 
   return (
-    <Animated.FlatList
-      ref={list}
-      data={items}
-      extraData={today}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => {
-        const group = groupOf(item);
-        return (
-          <TimelineRow
-            item={item}
-            heading={group === groupOf(items[index - 1]) ? undefined : group}
-          />
-        );
-      }}
-      ListHeaderComponent={BackupReminder}
-      itemLayoutAnimation={gliding ? GLIDE : undefined}
-      windowSize={9}
-      contentContainerStyle={styles.content}
-    />
+    <Gliding value={gliding}>
+      <FlatList
+        ref={list}
+        data={items}
+        extraData={today}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => {
+          const group = groupOf(item);
+          return (
+            <TimelineRow
+              item={item}
+              heading={group === groupOf(items[index - 1]) ? undefined : group}
+            />
+          );
+        }}
+        ListHeaderComponent={BackupReminder}
+        CellRendererComponent={ListCell}
+        windowSize={9}
+        contentContainerStyle={styles.content}
+      />
+    </Gliding>
   );
 }
 

@@ -7,6 +7,7 @@ import type { Hit } from '@foxleaf/core/search/searchIndex';
 import { ContentHit } from './ContentHit';
 import { MarkedName } from './Mark';
 import { ItemCard } from '../../components/ItemCard';
+import { ListCell } from '../../components/ListCell';
 import { SectionLabel } from '../../components/SectionLabel';
 import { space } from '../../theme/metrics';
 
@@ -37,6 +38,7 @@ function drawRow({ item: row }: { item: ResultRow }): ReactElement {
 export function ResultList({ rows }: { readonly rows: readonly ResultRow[] }): ReactElement {
   return (
     <FlatList
+      CellRendererComponent={ListCell}
       data={rows}
       keyExtractor={keyOf}
       renderItem={drawRow}

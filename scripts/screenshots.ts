@@ -1,0 +1,80 @@
+import path from 'node:path';
+
+import { type Browser, chromium, type Page } from '@playwright/test';
+
+import { button, goBack, openApp, row, tab } from '../test/support/app';
+import { launchOptions } from '../test/support/chromium';
+import { preview } from '../test/support/editor';
+import { serve } from '../test/support/serve';
+
+const IMAGES = path.join(__dirname, '../docs/images');
+const PHONE = { width: 390, height: 800 };
+const TABLET = { width: 1280, height: 800 };
+const GAP = 24;
+const SETTLE_MS = 1000;
+
+const FRAME = `body { display: flex; gap: ${GAP}px; margin: 0; width: max-content }
+  img { border-radius: 28px; outline: 1px solid #8886; outline-offset: -1px }`;
+
+async function capture(page: Page): Promise<string> {
+  await page.waitForTimeout(SETTLE_MS);
+  return (await page.screenshot({ animations: 'disabled' })).toString('base64');
+}
+
+async function openNote(page: Page, name: string, mode: string): Promise<void> {
+  await row(page, name).click();
+  await tab(page, mode).click();
+  await preview(page).locator('.katex').first().waitFor();
+}
+
+async function phoneScreens(page: Page): Promise<string[]> {
+  await page.setViewportSize(PHONE);
+  const library = await capture(page);
+  await openNote(page, 'Fourier notes', 'Split');
+  const markdown = await capture(page);
+  await goBack(page);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openNote(page, 'Analysis II, sheet 4', 'Preview');
+  const latex = await capture(page);
+  await goBack(page);
+  await tab(page, 'Search').click();
+  await page.getByLabel('Search files').fill('wave');
+  await page.getByText('Content matches').waitFor();
+  return [library, markdown, latex, await capture(page)];
+}
+
+async function tabletScreens(page: Page): Promise<string[]> {
+  await page.setViewportSize(TABLET);
+  await button(page, 'Add').waitFor();
+  await openNote(page, 'Analysis II, sheet 4', 'Split');
+  return [await capture(page)];
+}
+
+async function saveSideBySide(browser: Browser, file: string, screens: string[]): Promise<void> {
+  const page = await browser.newPage();
+  const pictures = screens.map((screen) => `<img src="data:image/png;base64,${screen}">`);
+  await page.setContent(`<!doctype html><style>${FRAME}</style>${pictures.join('')}`);
+  await page.locator('body').screenshot({ path: path.join(IMAGES, file), omitBackground: true });
+}
+
+/** Takes the README's pictures from the dev build with its samples. */
+async function takeScreenshots(): Promise<void> {
+  const server = await serve();
+  const browser = await chromium.launch(launchOptions);
+  try {
+    for (const [name, screensOf] of Object.entries({
+      phone: phoneScreens,
+      tablet: tabletScreens,
+    })) {
+      const page = await browser.newPage({ baseURL: server.url });
+      await openApp(page, '?samples');
+      await saveSideBySide(browser, `${name}.png`, await screensOf(page));
+    }
+  } finally {
+    await browser.close();
+    server.close();
+  }
+}
+
+void takeScreenshots();

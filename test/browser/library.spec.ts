@@ -1,0 +1,169 @@
+import { seedBrowser, storageWith } from '../../bench/app/seed';
+import {
+  button,
+  chooseAction,
+  chooseTheme,
+  documentFrame,
+  goBack,
+  openApp,
+  row,
+  rows,
+  startNote,
+  tab,
+} from '../support/app';
+import { expect, test } from '../support/browser';
+
+const PHONE = { width: 390, height: 800 };
+const TABLET = { width: 1280, height: 800 };
+
+const title = (page) => page.getByRole('textbox', { name: 'Title' });
+const menu = (page, name) => page.getByRole('dialog', { name });
+
+async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a card answers a tap, a hold, the mouse and the keyboard', async ({ page, context }) => {
+    await openApp(page, '?samples');
+    const lisbon = row(page, 'Trip to Lisbon');
+    for (const open of [() => lisbon.tap(), () => lisbon.click(), () => lisbon.press('Enter')]) {
+      await open();
+      await expect(title(page)).toHaveValue('Trip to Lisbon');
+      await goBack(page);
+    }
+
+    await lisbon.hover();
+    const centre = await centreOf(lisbon);
+    const session = await context.newCDPSession(page);
+    const touch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const finger = { down: () => touch('touchStart', [centre]), up: () => touch('touchEnd', []) };
+    for (const pointer of [page.mouse, finger]) {
+      await pointer.down();
+      await expect(menu(page, 'Trip to Lisbon')).toBeVisible();
+      await pointer.up();
+      await button(page, 'Details').click();
+      await expect(menu(page, 'Details')).toContainText('Trip to Lisbon.md');
+      await page.keyboard.press('Escape');
+      await expect(lisbon).toBeVisible();
+    }
+
+    await chooseAction(page, 'Trip to Lisbon', 'Rename');
+    await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+    await page.keyboard.type('Porto\n');
+    await expect(row(page, 'Porto')).toBeVisible();
+  });
+});
+
+test('a long list draws only what is near, and keeps its place while a note is open', async ({
+  page,
+  baseURL,
+}) => {
+  const notes = Array.from({ length: 500 }, (_, hoursAgo) => ({
+    fileName: `Note ${hoursAgo}.md`,
+    kind: 'markdown',
+    content: 'Rain fell.',
+    hoursAgo,
+  }));
+  await seedBrowser(page, baseURL, await storageWith(notes));
+  await openApp(page);
+  // Cards grow as their excerpts arrive, so each is waited for.
+  for (const name of ['Note 25', 'Note 45']) {
+    await expect(row(page, name)).toContainText('Rain fell.');
+    await row(page, name).scrollIntoViewIfNeeded();
+  }
+  await expect(row(page, 'Note 65')).toBeAttached();
+  await row(page, 'Note 45').click();
+  await expect(title(page)).toHaveValue('Note 45');
+  await expect(rows(page)).toHaveCount(0);
+  await goBack(page);
+  await expect(row(page, 'Note 45')).toBeInViewport();
+  expect(await rows(page).count()).toBeLessThan(120);
+});
+
+test('the open note keeps its text, cursor and undo history across the wide layout', async ({
+  page,
+}) => {
+  await openApp(page, '?samples');
+  const source = await startNote(page, { text: 'fern' });
+  await page.keyboard.press('ArrowLeft');
+
+  await page.setViewportSize(TABLET);
+  await expect(row(page, 'Untitled')).toBeVisible();
+  await page.keyboard.type('!');
+  await expect(source).toHaveText('fer!n');
+  await page.setViewportSize(PHONE);
+  await expect(rows(page)).toHaveCount(0);
+  await page.keyboard.press('Control+z');
+  await expect(source).toHaveText('fern');
+
+  await page.setViewportSize(TABLET);
+  await button(page, 'Hide list').click();
+  await expect(rows(page)).toHaveCount(0);
+  await button(page, 'Show list').click();
+  for (const name of ['Trip to Lisbon', 'compose.yml', 'Fourier notes'])
+    await row(page, name).click();
+  await expect(title(page)).toHaveValue('Fourier notes');
+  await goBack(page);
+  await expect(page.getByText('Pick a note or a file')).toBeVisible();
+
+  await row(page, 'fern').click();
+  await chooseAction(page, 'fern', 'Delete');
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Pick a note or a file')).toBeVisible();
+});
+
+test('the theme reaches screens and pages, outlasts a restart, and can follow the system', async ({
+  page,
+}) => {
+  const INK = { light: 'rgb(51, 38, 31)', dark: 'rgb(246, 238, 230)' };
+  await page.setViewportSize(TABLET);
+  await openApp(page, '?samples');
+  await chooseTheme(page, 'Dark');
+  await page.reload();
+  await row(page, 'Trip to Lisbon').click();
+  const expectTheme = async (theme) => {
+    await expect(page.getByRole('heading', { name: 'Library' })).toHaveCSS('color', INK[theme]);
+    await expect(documentFrame(page).locator('.cm-content')).toHaveCSS('color', INK[theme]);
+  };
+  await expectTheme('dark');
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
+
+  await chooseTheme(page, 'System');
+  await expectTheme('light');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectTheme('dark');
+});
+
+test('the fox and the cards move, unless the system asks for less motion', async ({ page }) => {
+  await openApp(page, '?samples');
+  await page.evaluate(() => addEventListener('animationstart', () => window.started++));
+  const animationsDuring = async (steps) => {
+    await page.evaluate(() => (window.started = 0));
+    await steps();
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+    );
+    return page.evaluate(() => window.started);
+  };
+  const pin = (name) => async () => {
+    await chooseAction(page, name, 'Pin');
+    await expect(rows(page).first()).toContainText(name);
+  };
+  const meetTheFox = async () => {
+    await tab(page, 'Settings').click();
+    await page.getByRole('button', { name: 'About' }).click();
+    await goBack(page);
+    await tab(page, 'Library').click();
+  };
+
+  expect(await animationsDuring(pin('Fourier notes'))).toBeGreaterThan(0);
+  expect(await animationsDuring(meetTheFox)).toBeGreaterThan(0);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  expect(await animationsDuring(pin('Trip to Lisbon'))).toBe(0);
+  expect(await animationsDuring(meetTheFox)).toBe(0);
+});
