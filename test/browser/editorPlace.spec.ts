@@ -74,8 +74,8 @@ test('the cursor stays in view above the keyboard, and rotation loses nothing', 
   expect(await text()).not.toContain('fern');
 });
 
-test('a note opens at its cursor', async ({ page }) => {
-  await openDocumentPage(page, NOTE, { position: NOTE.indexOf('Part 150.') });
+test('a note opens at its cursor, and takes hardware keys there', async ({ page }) => {
+  await openDocumentPage(page, NOTE, { position: NOTE.indexOf('Part 150.'), focus: false });
   await expect(inSource(page, 'Part 150.')).toBeInViewport();
   await expect(inPreview(page, 'Part 150.')).toBeInViewport();
   await page.keyboard.type('A ');

@@ -1,9 +1,19 @@
+import { devices } from '@playwright/test';
+
 import { LIMITS } from '@foxleaf/core/limits';
 
 import { expect, test } from '../support/browser';
 import { openDocumentPage } from '../support/documentPage';
 
 const textBox = (page) => page.getByRole('textbox', { name: 'Document text' });
+
+async function compose(page, word) {
+  const input = await page.context().newCDPSession(page);
+  for (let length = 1; length <= word.length; length++) {
+    const cursor = { selectionStart: length, selectionEnd: length };
+    await input.send('Input.imeSetComposition', { text: word.slice(0, length), ...cursor });
+  }
+}
 
 /** The text that the app would hold, from the edits that it heard. */
 function replay(start, edits) {
@@ -47,11 +57,7 @@ test('lists, Tab and pasted CRLF reach the app as numbered edits', async ({ page
 
 test('a composition ends with only the chosen text, and the counts follow', async ({ page }) => {
   const { channel, heard, text } = await openDocumentPage(page, '');
-  const input = await page.context().newCDPSession(page);
-  for (const typed of ['s', 'sh', 'sha', 'shan']) {
-    const cursor = { selectionStart: typed.length, selectionEnd: typed.length };
-    await input.send('Input.imeSetComposition', { text: typed, ...cursor });
-  }
+  await compose(page, 'shan');
   await page.waitForTimeout(2000);
   await channel.ask('settle');
   await page.keyboard.insertText('山');
@@ -63,6 +69,41 @@ test('a composition ends with only the chosen text, and the counts follow', asyn
   await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.insertText('a👍🏽');
   await expect.poll(() => heard.counted.at(-1)).toEqual({ words: 1, chars: 2 });
+});
+
+test.describe('with the input handling that CodeMirror uses on Android', () => {
+  test.use({ userAgent: devices['Pixel 7'].userAgent });
+
+  test('composed words continue a list, and survive the toolbar', async ({ page }) => {
+    const { channel, text } = await openDocumentPage(page, '- ', { mode: 'source', position: 2 });
+    await compose(page, 'oak');
+    await page.keyboard.insertText('oak\n');
+    await expect.poll(text).toBe('- oak\n- ');
+    await compose(page, 'elm');
+    await channel.ask('run', 'bold');
+    await compose(page, 'ash');
+    await page.keyboard.insertText('ash');
+    await expect.poll(text).toBe('- oak\n- elm**ash**');
+  });
+});
+
+test('markup is coloured, but not prices or fenced text', async ({ page }) => {
+  const note = '# A **b**\n\n$3 and $4, or $x$\n$$\ny\n$$\n```\n**c** $z$\n```';
+  await openDocumentPage(page, note, { mode: 'source', position: note.length });
+  await page.keyboard.insertText('\nمرحبا');
+  await expect(page.locator('.tok-math')).toHaveText(['$x$', '$$', 'y', '$$']);
+  await expect(page.locator('.tok-strong')).toHaveText(['b']);
+  await expect(page.getByText('مرحبا')).toHaveCSS('direction', 'rtl');
+  await expect(page.locator('.cm-line').first()).toHaveCSS('direction', 'ltr');
+});
+
+test('LaTeX is completed and not spell-checked, and its items continue', async ({ page }) => {
+  const { text } = await openDocumentPage(page, '', { language: 'latex' });
+  await expect(textBox(page)).toHaveAttribute('spellcheck', 'false');
+  await page.keyboard.type('\\begin{ite');
+  await page.getByRole('option', { name: 'itemize' }).click();
+  await page.keyboard.type('a\nb\n\nc');
+  expect(await text()).toBe('\\begin{itemize}\n  \\item a\n  \\item b\n\\end{itemize}\nc');
 });
 
 test('shortcuts work with Ctrl and Meta, and in Preview', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { markedText, stateOf } from './markedText';
+import { createRandom } from '../../../bench/inputs/random';
 import { codeCommands } from '../../../packages/pages/src/editor/commands/codeCommands';
 import { latexCommands } from '../../../packages/pages/src/editor/commands/latexCommands';
 import { markdownCommands } from '../../../packages/pages/src/editor/commands/markdownCommands';
@@ -153,4 +154,29 @@ describe('LaTeX', () => {
   ])('%s turns %j into %j', (name, before, result) => {
     expect(after(latexCommands[name], before)).toBe(result);
   });
+});
+
+test('no format loses a letter or breaks the selection, and one undo takes it back', () => {
+  const random = createRandom(3);
+  const pieces = [
+    ...['é', 'éé ', ' ', '\n', '\n', '\t', '- ', '1. ', '[ ] ', '> ', '# ', '*', '**', '`', '$'],
+    ...['```\n', '\\item ', '\\textbf{', '\\section{', '}', '\\', '\\begin{itemize}\n'],
+    '\n\\end{itemize}\n',
+  ];
+  const letters = (state) => state.sliceDoc().replace(/[^é]/g, '');
+  for (let run = 0; run < 400; run++) {
+    const text = () =>
+      Array.from({ length: random.between(0, 5) }, () => random.pick(pieces)).join('');
+    const state = stateOf(`${text()}«${text()}»${text()}`);
+    for (const [name, edit] of [markdownCommands, latexCommands].flatMap(Object.entries)) {
+      const result = edit(state);
+      if (!result?.docChanged || (name === 'enter' && !state.selection.main.empty)) continue;
+      const label = `${name} on ${markedText(state)}`;
+      expect([
+        label,
+        letters(result.state),
+        codeCommands.undo(result.state).state.sliceDoc(),
+      ]).toEqual([label, letters(state), state.sliceDoc()]);
+    }
+  }
 });

@@ -44,3 +44,10 @@ test.each(['aa', 'ab', 'b\na'])('matches of %j kept through edits equal a new sc
     expect(state.field(matches)).toEqual(finding(state, query).field(matches));
   }
 });
+
+test('replacing very many matches is one change that keeps the cursor in its place', () => {
+  const state = finding(stateOf(`${'Oak '.repeat(500)}x‸y${' oak'.repeat(500)}`), 'oak');
+  const replacing = replaceMatches(state, '$&', 'all');
+  expect(markedText(replacing.state)).toBe(`${'$& '.repeat(500)}x‸y${' $&'.repeat(500)}`);
+  expect(replacing.changes.toJSON()).toHaveLength(1);
+});

@@ -2,8 +2,12 @@ import { applyLook } from './look';
 import { openDocument, type ShownDocument } from './openDocument';
 import { createPanes } from './panes';
 import { listenForShortcuts } from './shortcuts';
+import { warmUp } from './warmUp';
 import type { Channel } from '../protocol/channel';
 import type { DocumentHost, DocumentPage } from '../protocol/document';
+
+/** A page that has been given nothing to open by now was loaded ahead of need. */
+const IDLE_MS = 150;
 
 export function createDocumentPage(app: Channel<DocumentHost>): DocumentPage {
   const panes = createPanes();
@@ -15,9 +19,16 @@ export function createDocumentPage(app: Channel<DocumentHost>): DocumentPage {
     return shown;
   }
 
+  const warming = setTimeout(() => warmUp(app, panes), IDLE_MS);
+
   listenForShortcuts((action) => {
     if (action === 'link') shown?.run('link');
     else app.tell('shortcut', action);
+  });
+
+  // A note that opened without the soft keyboard still takes hardware keys at its cursor.
+  panes.frame.addEventListener('keydown', ({ target, key }) => {
+    if (target === panes.frame && key !== 'Tab' && key !== 'Shift') shown?.focus();
   });
 
   return {
@@ -26,6 +37,7 @@ export function createDocumentPage(app: Channel<DocumentHost>): DocumentPage {
       shown?.restyle();
     },
     open(document) {
+      clearTimeout(warming);
       shown?.close();
       shown = undefined;
       shown = openDocument(app, panes, document);

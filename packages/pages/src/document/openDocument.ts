@@ -61,7 +61,7 @@ export function openDocument(
     if (update.docChanged) spread.edited(update);
   }
 
-  const editor = createEditor(panes.source, { ...opened, position }, [
+  const editor = createEditor(panes.source, { ...opened, position, wrap: layout.wrap }, [
     EditorView.updateListener.of(updated),
     sizeGuard(crlf, () => app.tell('passedLimit', 'editableBytes')),
     editable ? liveCounts(language, (counts) => app.tell('counted', counts)) : [],
@@ -89,13 +89,13 @@ export function openDocument(
   const finder = createFinder(view, spread, (status) => app.tell('found', status));
 
   function focus(): void {
-    if (spread.mode === 'preview') panes.frame.focus();
-    else view.focus();
+    if (spread.mode !== 'preview') view.focus();
+    else (panes.preview.querySelector<HTMLElement>('[tabindex]') ?? panes.frame).focus();
   }
 
   if (query && spread.mode === 'preview') spread.preview()?.find(query, hit?.from ?? 0);
   // The page always takes the keys, but the soft keyboard opens only when it was asked for.
-  if (opened.focus || !editable) focus();
+  if (opened.focus || !editable || spread.mode === 'preview') focus();
   else panes.frame.focus();
 
   return {

@@ -1,7 +1,7 @@
 import type { Mode } from '../protocol/document';
 
 export interface Panes {
-  /** Holds the focus while the editor is hidden, so that shortcuts still reach the page. */
+  /** Holds the focus when neither pane has it, so that shortcuts still reach the page. */
   readonly frame: HTMLElement;
   readonly source: HTMLElement;
   readonly preview: HTMLElement;
@@ -15,6 +15,7 @@ function addBox(parent: HTMLElement, tag: string, className: string): HTMLElemen
 export function createPanes(): Panes {
   const frame = addBox(document.body, 'main', 'panes');
   frame.tabIndex = -1;
+  frame.dataset.mode = 'source';
   return {
     frame,
     source: addBox(frame, 'div', 'source-pane'),

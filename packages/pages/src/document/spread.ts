@@ -92,7 +92,6 @@ export class Spread {
   close(): void {
     this.rendered?.close();
     this.rendered = null;
-    this.options.panes.preview.replaceChildren();
   }
 
   /** Also drops the preview of a text that has outgrown it, and says so once. */

@@ -1,6 +1,6 @@
-import { history } from '@codemirror/commands';
+import { history, selectAll } from '@codemirror/commands';
 import { Compartment, EditorState, type Extension, Text } from '@codemirror/state';
-import { EditorView, placeholder } from '@codemirror/view';
+import { EditorView, keymap, placeholder } from '@codemirror/view';
 
 import { hangingIndent } from './hangingIndent';
 import { editingKeys, runEdit } from './keys';
@@ -10,6 +10,10 @@ import { syntaxOf } from './syntaxes';
 import { editorTheme } from './theme';
 import type { CommandName } from '../protocol/commands';
 import type { OpenDocument } from '../protocol/document';
+
+interface EditorOptions extends Pick<OpenDocument, 'text' | 'language' | 'editable' | 'position'> {
+  readonly wrap: boolean;
+}
 
 export interface Editor {
   readonly view: EditorView;
@@ -26,11 +30,13 @@ const readOnly = [
   EditorState.readOnly.of(true),
   EditorView.editable.of(false),
   EditorView.contentAttributes.of({ tabindex: '0' }),
+  // The browser's own would take only the lines that are drawn.
+  keymap.of([{ key: 'Mod-a', run: selectAll }]),
 ];
 
 export function createEditor(
   parent: HTMLElement,
-  { text, language, editable, layout, position }: OpenDocument,
+  { text, language, editable, wrap, position }: EditorOptions,
   extensions: Extension,
 ): Editor {
   const { commands, extension } = syntaxOf(language);
@@ -43,7 +49,7 @@ export function createEditor(
       EditorView.contentAttributes.of({ 'aria-label': 'Document text' }),
       EditorView.cursorScrollMargin.of(24),
       editable ? [history(), editingKeys(commands), placeholder('Start writing…')] : readOnly,
-      wrapping.of(wrappingFor(layout.wrap)),
+      wrapping.of(wrappingFor(wrap)),
       keepCursorInView,
       matchMarks,
       extensions,
@@ -52,10 +58,14 @@ export function createEditor(
   });
   return {
     view,
-    run: (command, argument) => void runEdit(view, commands[command], argument),
-    setWrap(wrap) {
-      if (wrapping.get(view.state) === wrappingFor(wrap)) return;
-      view.dispatch({ effects: wrapping.reconfigure(wrappingFor(wrap)) });
+    run(command, argument) {
+      // An Android keyboard may still hold the last word open, and would write over it later.
+      if (view.compositionStarted) view.contentDOM.blur();
+      runEdit(view, commands[command], argument);
+    },
+    setWrap(wanted) {
+      if (wrapping.get(view.state) === wrappingFor(wanted)) return;
+      view.dispatch({ effects: wrapping.reconfigure(wrappingFor(wanted)) });
     },
   };
 }

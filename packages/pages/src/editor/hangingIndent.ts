@@ -1,4 +1,4 @@
-import { countColumn, type Range } from '@codemirror/state';
+import type { Range } from '@codemirror/state';
 import { Decoration } from '@codemirror/view';
 
 import { decorateVisible } from './decorations';
@@ -17,7 +17,9 @@ export const hangingIndent = decorateVisible(({ state }, from, to) => {
   const found: Range<Decoration>[] = [];
   let lineStart = state.doc.lineAt(from).from;
   for (const text of state.doc.iterLines(state.doc.lineAt(from).number)) {
-    const columns = countColumn(LEAD.exec(text)?.[0] ?? '', state.tabSize);
+    const lead = LEAD.exec(text)?.[0] ?? '';
+    // Browsers disagree on where a tab stops inside a hanging indent.
+    const columns = lead.includes('\t') ? 0 : lead.length;
     const hang = hangs[Math.min(columns, DEEPEST_COLUMN) - 1];
     if (hang && lineStart >= from) found.push(hang.range(lineStart));
     if ((lineStart += text.length + 1) > to) break;

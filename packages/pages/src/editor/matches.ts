@@ -4,6 +4,7 @@ import {
   StateField,
   type Text,
   type Transaction,
+  type TransactionSpec,
 } from '@codemirror/state';
 
 import { editedSpan } from './editedSpan';
@@ -20,8 +21,11 @@ const NONE: Matches = { query: '', starts: [] };
 export const setQuery = StateEffect.define<string>();
 
 /** Only letter case is ignored, since what is found here can be replaced. */
+const patternOf = (query: string): RegExp =>
+  new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'giu');
+
 function scan(doc: Text, query: string, from: number, to: number): number[] {
-  const pattern = new RegExp(query.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'), 'giu');
+  const pattern = patternOf(query);
   const text = doc.sliceString(from, to);
   const starts: number[] = [];
   while (pattern.test(text)) starts.push(from + pattern.lastIndex - query.length);
@@ -84,17 +88,30 @@ export function selectMatch(
   return state.update({ selection: { anchor, head: anchor + query.length } });
 }
 
+/** Each separate change copies its whole line, which can be the whole file. */
+const MOST_SEPARATE_CHANGES = 200;
+
+function replacingAll(state: EditorState, insert: string): TransactionSpec {
+  const { query, starts } = state.field(matches);
+  if (starts.length <= MOST_SEPARATE_CHANGES) {
+    return { changes: starts.map((from) => ({ from, to: from + query.length, insert })) };
+  }
+  const { from: cursor } = state.selection.main;
+  const before = firstFrom(starts, cursor - query.length + 1);
+  const anchor =
+    Math.min(cursor, starts[before] ?? cursor) + before * (insert.length - query.length);
+  const text = state.sliceDoc().replace(patternOf(query), () => insert);
+  const changes = { from: 0, to: state.doc.length, insert: text };
+  return { changes, selection: { anchor }, scrollIntoView: true };
+}
+
 export function replaceMatches(
   state: EditorState,
   replacement: string,
   which: 'current' | 'all',
 ): Transaction | null {
-  const { query, starts } = state.field(matches);
   if (which === 'current' && !findStatus(state).current) return null;
-  const insert = state.toText(replacement);
-  const spec =
-    which === 'current'
-      ? state.replaceSelection(insert)
-      : { changes: starts.map((from) => ({ from, to: from + query.length, insert })) };
+  const insert = state.toText(replacement).toString();
+  const spec = which === 'current' ? state.replaceSelection(insert) : replacingAll(state, insert);
   return state.update(spec, { userEvent: 'input.replace' });
 }

@@ -1,6 +1,6 @@
 import { syntaxHighlighting } from '@codemirror/language';
 import { type Extension, StateEffect } from '@codemirror/state';
-import { EditorView, lineNumbers, ViewPlugin } from '@codemirror/view';
+import { EditorView, highlightSpecialChars, lineNumbers, ViewPlugin } from '@codemirror/view';
 import { classHighlighter } from '@lezer/highlight';
 
 import { codeCommands, type Commands } from './commands/codeCommands';
@@ -65,7 +65,7 @@ export function syntaxOf(language: string): Syntax {
   return (
     PROSE.get(language) ?? {
       commands: codeCommands,
-      extension: [lineNumbers(), codeColouring(language)],
+      extension: [lineNumbers(), highlightSpecialChars(), codeColouring(language)],
     }
   );
 }

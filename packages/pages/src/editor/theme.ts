@@ -17,7 +17,7 @@ export const editorTheme = EditorView.theme({
   },
   '&.cm-prose': { '--margin': '20px' },
   '&.cm-prose .cm-lineWrapping': { paddingInline: 'max(0px, 50% - 26em)' },
-  '.cm-placeholder': { color: 'var(--soft-ink)' },
+  '.cm-placeholder, .cm-specialChar': { color: 'var(--soft-ink)' },
 
   '.cm-gutters': { border: 'none', background: 'var(--page)', color: 'var(--soft-ink)' },
   '.cm-lineNumbers .cm-gutterElement': {

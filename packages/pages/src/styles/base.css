@@ -49,6 +49,12 @@ body {
   scrollbar-color: var(--line) transparent;
 }
 
+/* Suggestions may hang over the preview. */
+.panes > .source-pane {
+  z-index: 1;
+  contain: size layout style;
+}
+
 .panes > .preview-pane {
   border: 0 solid var(--line);
   background: var(--card);
