@@ -29,7 +29,6 @@ const wrappingFor = (wrap: boolean): Extension => (wrap ? WRAPPING : NO_WRAPPING
 const readOnly = [
   EditorState.readOnly.of(true),
   EditorView.editable.of(false),
-  EditorView.contentAttributes.of({ tabindex: '0' }),
   // The browser's own would take only the lines that are drawn.
   keymap.of([{ key: 'Mod-a', run: selectAll }]),
 ];
@@ -46,7 +45,7 @@ export function createEditor(
     selection: { anchor: position },
     extensions: [
       editorTheme,
-      EditorView.contentAttributes.of({ 'aria-label': 'Document text' }),
+      EditorView.contentAttributes.of({ 'aria-label': 'Document text', tabindex: '0' }),
       EditorView.cursorScrollMargin.of(24),
       editable ? [history(), editingKeys(commands), placeholder('Start writing…')] : readOnly,
       wrapping.of(wrappingFor(wrap)),
