@@ -11,12 +11,12 @@ const EXTENSIONS =
   'pl php ps1 proto py r rb rs scala sh sql swift sty toml ts xml yml';
 
 test('every file type with a language is coloured, and keeps its text', async () => {
-  const code = '+ x = "a";\n# 1\n<b c="d">';
+  const code = '+ x = "a";\n# 1 %\n<b c="d">';
   for (const extension of EXTENSIONS.split(' ')) {
     const html = await highlightedHtml(code, knownFileType({ name: 'a', extension }).language);
     expect([extension, html]).toEqual([extension, expect.stringContaining('class="tok-')]);
     expect(html.replace(/<\/?span[^>]*>/g, '')).toBe(
-      '+ x = &quot;a&quot;;\n# 1\n&lt;b c=&quot;d&quot;&gt;',
+      '+ x = &quot;a&quot;;\n# 1 %\n&lt;b c=&quot;d&quot;&gt;',
     );
   }
 });
