@@ -41,6 +41,7 @@ interface Session {
 export class DocumentController {
   readonly store = createDocumentStore();
   private readonly inTurn = createSerial();
+  private readonly waiting: ((page: PageChannel<DocumentPage>) => void)[] = [];
   private page: PageChannel<DocumentPage> | undefined;
   private look: Look | undefined;
   private session: Session | undefined;
@@ -72,7 +73,7 @@ export class DocumentController {
   readonly tell: Channel<DocumentPage>['tell'] = (name, ...args) => this.page?.tell(name, ...args);
 
   readonly ask: Channel<DocumentPage>['ask'] = (name, ...args) =>
-    this.page?.ask(name, ...args) ?? Promise.reject(new Error('The page is not ready'));
+    new Promise((resolve) => this.onceShown((page) => resolve(page.ask(name, ...args))));
 
   readonly attach = (page: PageChannel<DocumentPage>): void => {
     this.page = page;
@@ -101,13 +102,14 @@ export class DocumentController {
     if (this.session) this.tell('setLayout', layout);
   }
 
-  readonly setMode = (mode: Mode): void => {
-    const item = this.session && services().library.item(this.session.request.itemId);
-    if (!item || !fileTypeOf(item).preview) return;
-    if (mode !== 'source' && !hasPreview(item)) return tellLimit('previewBytes');
-    this.page?.takeKeyboard();
-    this.arrange({ mode });
-  };
+  readonly setMode = (mode: Mode): void =>
+    this.onceShown((page) => {
+      const item = this.session && services().library.item(this.session.request.itemId);
+      if (!item || !fileTypeOf(item).preview) return;
+      if (mode !== 'source' && !hasPreview(item)) return tellLimit('previewBytes');
+      page.takeKeyboard();
+      this.arrange({ mode });
+    });
 
   readonly focus = (): void => {
     this.page?.takeKeyboard();
@@ -117,6 +119,12 @@ export class DocumentController {
   /** Leaving unmounts the page, and with it any edit that is still crossing the bridge. */
   async settle(): Promise<void> {
     await Promise.race([this.session?.link?.settle(), delay(LONGEST_SETTLE_MS)]);
+  }
+
+  /** The controls are drawn before the document is, and a tap on one must not go astray. */
+  private onceShown(task: (page: PageChannel<DocumentPage>) => void): void {
+    if (this.page && this.store.getState().shown) task(this.page);
+    else this.waiting.push(task);
   }
 
   private async begin(request: DocumentRequest): Promise<void> {
@@ -156,12 +164,14 @@ export class DocumentController {
       focus: fresh,
     });
     this.store.setState({ layout, shown: true });
+    for (const task of this.waiting.splice(0)) task(page);
   }
 
   private async end(): Promise<void> {
     const { session } = this;
     await session?.link?.settle();
     this.session = undefined;
+    this.waiting.length = 0;
     // A failed save shows on the item's row, and its text stays in memory.
     session?.draft.close().catch(() => undefined);
   }

@@ -34,7 +34,7 @@ export function DocumentSurface({
   const { colors, dark, reduceMotion } = useTheme();
   const fontSize = useSettingsStore(({ settings }) => settings.fontSize);
   const failure = useStore(controller.store, (state) => state.failure);
-  const finding = useStore(controller.store, (state) => state.finding);
+  const finding = useStore(controller.store, (state) => state.finding && state.shown);
   const opening = useStore(controller.store, ({ shown }) => itemId !== undefined && !shown);
   const slow = useLasting(opening, NOTICEABLE_MS);
   const [tries, openAgain] = useReducer((count: number) => count + 1, 1);
