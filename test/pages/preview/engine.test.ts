@@ -78,7 +78,11 @@ test('marks cover each match across elements, and leave no trace', () => {
 test.each([
   ['<h2 id="images">a</h2>', '<h2 id="user-content-images">a</h2>'],
   ['<p class="cm-line tex-unknown">a</p>', '<p class="tex-unknown">a</p>'],
-  ['<p style="position: fixed; color: red">a</p>', '<p style="color:red">a</p>'],
+  ['<p style="position: fixed; width: 50%">a</p>', '<p style="width:50%">a</p>'],
+  ['<p>if a&lt;b <!-- note --></p>', '<p>if a&lt;b </p>'],
+  ['<li data-number="Q1:">a</li>', '<li data-number="Q1:">a</li>'],
+  ['<!-- note --> a&lt;b', ' a&lt;b'],
+  ['<a onclick="f()" title="only once=1">a</a>', '<a title="only once=1">a</a>'],
   ['<div align="center"><kbd>a</kbd></div>', '<div align="center"><kbd>a</kbd></div>'],
   ['<video>Watch this</video><style>p {}</style>', 'Watch this'],
 ])('the sanitiser turns %s into %s', (html, expected) => {

@@ -1,6 +1,9 @@
 import './styles/prose.css';
 import './styles/pieces.css';
 
+import { delay } from '@foxleaf/core/async/pacing';
+import { createSerial } from '@foxleaf/core/async/serial';
+
 import { Finder } from './find/finder';
 import type { EditedSpan, FormatHost } from './format';
 import { FORMATS } from './formats';
@@ -36,11 +39,16 @@ export function createPreview(options: PreviewOptions): Preview {
 
   const linkedText: FormatHost['linkedText'] = (reference) => app.ask('linkedText', reference);
   const content = FORMATS[format](source, { linkedText, refresh: () => defer({ refresh: true }) });
+  const inTurn = createSerial();
   const setting: RenderSetting = {
     pictures: createPictureSource((reference) => app.ask('linkedPicture', reference)),
     tickable: onTick !== null,
     themed: true,
-    mayDraw: (figure) => stage.rest.reached().then(() => figure.isConnected),
+    schedule: (draw, figure) =>
+      inTurn(async () => {
+        await delay(0).then(stage.rest.reached);
+        if (figure.isConnected) await draw();
+      }),
   };
 
   const article = create('article', `preview preview-${format}`);

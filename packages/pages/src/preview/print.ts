@@ -34,7 +34,7 @@ export async function printableHtml(
     pictures,
     tickable: false,
     themed: false,
-    mayDraw: () => Promise.resolve(true),
+    schedule: (draw) => draw(),
   };
   const pace = createPacer();
   let body = '';

@@ -1,5 +1,3 @@
-import { createSerial } from '@foxleaf/core/async/serial';
-
 import { create, type Piece } from './piece';
 import { RecentCache } from './recentCache';
 import { sanitiseDrawing } from './sanitise';
@@ -9,8 +7,8 @@ import type * as MermaidPart from '../../parts/mermaid';
 export interface DiagramSetting {
   /** In the page's colours, or else black on white. */
   readonly themed: boolean;
-  /** Waits for a good moment to draw, and says whether the figure is still wanted. */
-  mayDraw(figure: HTMLElement): Promise<boolean>;
+  /** Calls `draw` at a good moment, if the figure is still wanted then. */
+  schedule(draw: () => Promise<void>, figure: HTMLElement): Promise<void>;
 }
 
 const CACHED_CHARACTERS = 2_000_000;
@@ -18,7 +16,6 @@ const DRAWN_FONT_SIZE = 16;
 const SMALLEST_SCALE = 0.45;
 
 const drawings = new RecentCache<string>(CACHED_CHARACTERS, (svg) => svg.length);
-const inTurn = createSerial();
 
 const pageColour: MermaidPart.ColourOf = (name) =>
   getComputedStyle(document.documentElement).getPropertyValue(`--${name}`).trim();
@@ -45,14 +42,17 @@ function problemOf(error: unknown): HTMLElement {
 
 export function diagramPiece(pre: HTMLElement, setting: DiagramSetting): Piece {
   const source = pre.textContent;
-  const theme = setting.themed && document.documentElement.dataset.theme;
-  const signature = `diagram ${theme} ${source}`;
+  const key = (): string =>
+    `diagram ${setting.themed && document.documentElement.dataset.theme} ${source}`;
+  const signature = key();
   const element = create('div', 'diagram');
   pre.replaceWith(element);
 
   async function draw(): Promise<void> {
-    if (!(await setting.mayDraw(element))) return;
-    element.innerHTML = drawings.set(signature, await drawingOf(source, setting.themed));
+    const drawing = await drawingOf(source, setting.themed);
+    // The theme may have changed meanwhile.
+    if (key() === signature) drawings.set(signature, drawing);
+    element.innerHTML = drawing;
   }
 
   return {
@@ -65,7 +65,9 @@ export function diagramPiece(pre: HTMLElement, setting: DiagramSetting): Piece {
       // The last drawing stays until the new one is ready.
       const isDiagram = replaced instanceof Element && replaced.matches('.diagram');
       element.append(...(isDiagram ? replaced.childNodes : ['Drawing the diagram…']));
-      await inTurn(draw).catch((error: unknown) => element.replaceChildren(problemOf(error)));
+      await setting
+        .schedule(draw, element)
+        .catch((error: unknown) => element.replaceChildren(problemOf(error)));
     },
   };
 }

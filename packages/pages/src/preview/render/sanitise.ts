@@ -38,6 +38,7 @@ const purifier = createPurifier(window);
 purifier.setConfig({
   ALLOWED_TAGS: TAGS,
   ALLOWED_ATTR: ATTRIBUTES,
+  ADD_URI_SAFE_ATTR: ['aria-label', 'data-number'],
   FORBID_CONTENTS: DROPPED_WHOLE,
   ALLOW_ARIA_ATTR: false,
   ALLOW_DATA_ATTR: false,
@@ -47,14 +48,21 @@ purifier.setConfig({
   IN_PLACE: true,
 });
 
+/** A colour was chosen for a white page, so the dark theme gets a copy to adapt. */
+function declaration({ style }: HTMLElement, property: string): string {
+  const written = `${property}:${style.getPropertyValue(property)}`;
+  const isFixedColour = /^(background-)?color:(?!var|inherit|initial|transparent)/.test(written);
+  return isFixedColour ? `${written};--own-${written}` : written;
+}
+
 function narrow(element: HTMLElement): void {
   for (const name of [...element.classList]) {
     if (!FORMAT_CLASS.test(name)) element.classList.remove(name);
   }
+  if (element.matches('font[color]')) element.style.color ||= element.getAttribute('color') ?? '';
   if (element.hasAttribute('style')) {
     const kept = Array.from(element.style).filter((property) => SAFE_PROPERTY.test(property));
-    const declare = (property: string) => `${property}:${element.style.getPropertyValue(property)}`;
-    element.setAttribute('style', kept.map(declare).join(';'));
+    element.setAttribute('style', kept.map((name) => declaration(element, name)).join(';'));
   }
   if (element.matches('input:not([type="checkbox"])')) element.remove();
 }
@@ -79,6 +87,12 @@ function asPicture(drawing: Element): void {
   drawing.replaceWith(picture);
 }
 
+/** The purifier would drop a whole paragraph that holds both a comment and the text `<b`. */
+function dropComments(root: HTMLElement): void {
+  const comments = inert.createNodeIterator(root, NodeFilter.SHOW_COMMENT);
+  for (let comment; (comment = comments.nextNode());) (comment as Comment).remove();
+}
+
 /** Unsanitised, so only for reading its text. */
 export function parseInert(html: string): HTMLElement {
   return Object.assign(inert.createElement('div'), { innerHTML: withoutHandlers(html) });
@@ -88,8 +102,9 @@ export function parseInert(html: string): HTMLElement {
 export function sanitise(html: string): HTMLElement {
   const root = parseInert(html);
   root.querySelectorAll('svg:not(svg svg)').forEach(asPicture);
+  dropComments(root);
   purifier.sanitize(root);
-  root.querySelectorAll<HTMLElement>('[class], [style], input').forEach(narrow);
+  root.querySelectorAll<HTMLElement>('[class], [style], font, input').forEach(narrow);
   return root;
 }
 

@@ -1,6 +1,7 @@
 import { frameFor } from './piece';
 
 const TASK_NAME_LENGTH = 120;
+const WORDY_CELL_LENGTH = 40;
 
 /** `auto` looks past children that have a direction, so it goes on the outermost text holders. */
 function giveDirection(parent: Element): void {
@@ -17,6 +18,9 @@ function frameTable(table: HTMLTableElement): void {
   if (table.dir) frame.dir = table.dir;
   table.removeAttribute('dir');
   frame.append(table);
+  for (const cell of table.querySelectorAll('td')) {
+    if (cell.textContent.length > WORDY_CELL_LENGTH) cell.classList.add('wordy');
+  }
 }
 
 function nameTask(box: HTMLInputElement, tickable: boolean): void {

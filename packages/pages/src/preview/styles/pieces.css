@@ -67,6 +67,22 @@
   border-radius: 12px;
 }
 
+/* A shade marks an edge with more behind it. Patches that scroll along cover it at either end. */
+.table-ruled[tabindex] {
+  --shade: color-mix(in srgb, var(--soft-ink) 30%, transparent);
+  background:
+    linear-gradient(var(--card) 0 0) left / 16px no-repeat local,
+    linear-gradient(var(--card) 0 0) right / 16px no-repeat local,
+    linear-gradient(to right, var(--shade), transparent) left / 14px no-repeat,
+    linear-gradient(to left, var(--shade), transparent) right / 14px no-repeat var(--card);
+}
+
+@media screen {
+  .table-ruled .wordy {
+    min-width: 12em;
+  }
+}
+
 .table-ruled > table {
   float: none;
   min-width: 100%;

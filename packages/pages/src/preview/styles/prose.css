@@ -8,7 +8,12 @@
 }
 
 .preview-track {
-  display: flow-root;
+  position: relative;
+}
+
+.preview-track > .preview {
+  position: absolute;
+  inset: 0 0 auto;
 }
 
 .preview {
@@ -156,4 +161,12 @@
 .preview :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
+}
+
+[data-theme='dark'] .preview [style*='--own-color'] {
+  color: color-mix(in srgb, var(--own-color) 40%, var(--ink)) !important;
+}
+
+[data-theme='dark'] .preview [style*='--own-background-color'] {
+  background-color: color-mix(in srgb, var(--own-background-color) 16%, transparent) !important;
 }

@@ -2,15 +2,21 @@
 const REST_MS = 250;
 
 export interface Rest {
-  /** Something happened, so the wait starts again. */
+  /** The reader did something, so the wait starts again. */
   disturb(): void;
+  /** There is more to do, and no new reason to wait. */
+  resume(): void;
   /** Resolves at once if the steps are done, and otherwise when they next are. */
   reached(): Promise<void>;
   cancel(): void;
 }
 
 /** Runs `step` until it returns false, once nothing has happened and nothing holds the scroller. */
-export function whenAtRest(scroller: HTMLElement, step: () => boolean): Rest {
+export function whenAtRest(
+  scroller: HTMLElement,
+  isShown: () => boolean,
+  step: () => boolean,
+): Rest {
   let timer: number | undefined;
   let held = false;
   let waiting: (() => void)[] | null = [];
@@ -20,9 +26,9 @@ export function whenAtRest(scroller: HTMLElement, step: () => boolean): Rest {
     cancel();
     waiting ??= [];
     timer = window.setTimeout(() => {
-      if (held) return;
+      if (held || !isShown()) return;
       if (step()) return wait(0);
-      waiting?.forEach((resume) => resume());
+      waiting?.forEach((wake) => wake());
       waiting = null;
     }, milliseconds);
   };
@@ -46,7 +52,8 @@ export function whenAtRest(scroller: HTMLElement, step: () => boolean): Rest {
   scroller.addEventListener('mousedown', () => holdUntil(window, 'mouseup', 'dragend', 'blur'));
   return {
     disturb: () => wait(REST_MS),
-    reached: () => new Promise((resume) => (waiting ? waiting.push(resume) : resume())),
+    resume: () => void (waiting ?? wait(0)),
+    reached: () => new Promise((wake) => (waiting ? waiting.push(wake) : wake())),
     cancel,
   };
 }

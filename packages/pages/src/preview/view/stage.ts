@@ -33,14 +33,14 @@ export class Stage {
       content,
     ));
 
-    this.rest = whenAtRest(scroller, () => {
-      if (!host.ready()) return false;
+    this.rest = whenAtRest(scroller, host.ready, () => {
       if (viewport.tidy()) return true;
       freeWideParts(article);
       host.onRest();
       return false;
     });
 
+    scroller.addEventListener('pointerenter', () => viewport.setWriting(false));
     scroller.addEventListener('scroll', () => {
       if (!host.ready() || !viewport.scrolled()) return;
       this.rest.disturb();
@@ -60,8 +60,11 @@ export class Stage {
     // Mounting blocks from this callback would resize what it observes, so that waits a frame.
     this.sizes = new ResizeObserver(() => {
       if (!viewport.absorbResize()) return;
-      requestAnimationFrame(() => host.ready() && viewport.resized());
-      this.rest.disturb();
+      requestAnimationFrame(() => {
+        if (!host.ready()) return;
+        viewport.resized();
+        this.rest.resume();
+      });
     });
     this.sizes.observe(scroller);
     this.sizes.observe(article);

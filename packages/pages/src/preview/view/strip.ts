@@ -1,4 +1,5 @@
 import type { Block, BlockDocument } from '../format';
+import { RecentCache } from '../render/recentCache';
 
 export interface Mounted {
   readonly from: number;
@@ -20,6 +21,8 @@ const mounted = ({ from, to, key }: Block, element: HTMLElement): Mounted => ({
 /** The run of consecutive blocks that is in the DOM. Heights count from the article's top. */
 export class Strip {
   blocks: Mounted[] = [];
+  /** Which `details` were open in the blocks that have scrolled away, by key. */
+  private readonly folds = new RecentCache<boolean[]>(200);
 
   constructor(
     readonly article: HTMLElement,
@@ -88,23 +91,20 @@ export class Strip {
   restartAt(position: number): void {
     const { length } = this.content;
     this.keep(0, 0);
-    if (length > 0) this.replace([this.content.blockAt(Math.min(position, length - 1))]);
+    if (length > 0) this.append(Math.min(position, length - 1));
   }
 
   /** Adds at least one block, and about `amount` positions. */
   growDown(amount: number): void {
     const goal = this.to + Math.min(this.remaining, Math.max(1, amount));
-    while (this.to < goal) {
-      const block = this.content.blockAt(this.to);
-      this.blocks.push(mounted(block, this.article.appendChild(this.draw(block))));
-    }
+    while (this.to < goal) this.append(this.to);
   }
 
   growUp(amount: number): void {
     const goal = Math.max(0, this.from - Math.max(1, amount));
     while (this.from > goal) {
       const block = this.content.blockAt(this.from - 1);
-      const element = this.draw(block);
+      const element = this.drawAsLeft(block);
       this.article.prepend(element);
       this.blocks.unshift(mounted(block, element));
     }
@@ -112,7 +112,11 @@ export class Strip {
 
   keep(start: number, end: number): void {
     const dropped = [...this.blocks.splice(end), ...this.blocks.splice(0, start)];
-    for (const { element } of dropped) element.remove();
+    for (const { key, element } of dropped) {
+      const folds = Array.from(element.querySelectorAll('details'), ({ open }) => open);
+      if (folds.length > 0) this.folds.set(key, folds);
+      element.remove();
+    }
   }
 
   /** Unchanged blocks keep their element, and a changed one takes over the element it displaces. */
@@ -147,6 +151,21 @@ export class Strip {
 
   redraw(): void {
     for (const { from, element } of this.blocks) this.draw(this.content.blockAt(from), element);
+  }
+
+  private append(position: number): void {
+    const block = this.content.blockAt(position);
+    this.blocks.push(mounted(block, this.article.appendChild(this.drawAsLeft(block))));
+  }
+
+  private drawAsLeft(block: Block): HTMLElement {
+    const element = this.draw(block);
+    const folds = this.folds.get(block.key);
+    if (!folds) return element;
+    element
+      .querySelectorAll('details')
+      .forEach((fold, index) => (fold.open = folds[index] ?? false));
+    return element;
   }
 
   private topOf({ from, element }: Mounted): number {

@@ -13,6 +13,7 @@ export class Track {
   /** The room above the strip. Changing it, and not `scrollTop`, leaves a fling its momentum. */
   lead = 0;
   height = 0;
+  private clip = '';
   private seen = { pixels: 0, positions: 0 };
 
   constructor(
@@ -23,7 +24,14 @@ export class Track {
   setLead(lead: number): void {
     if (lead === this.lead || (lead !== 0 && Math.abs(lead - this.lead) < 0.1)) return;
     this.lead = lead;
-    this.strip.article.style.marginTop = `${lead}px`;
+    this.strip.article.style.top = `${lead}px`;
+  }
+
+  /** Browsers repaint far beyond the screen, to be ready for a scroll. A clip spares each key that. */
+  paintOnly(band: { top: number; height: number } | null): void {
+    const top = Math.floor((band?.top ?? 0) - this.lead);
+    const clip = band ? `rect(${top}px, auto, ${top + band.height + 1}px, auto)` : '';
+    if (clip !== this.clip) this.strip.article.style.clip = this.clip = clip;
   }
 
   /** Lets the strip's present height improve the estimates. */

@@ -27,6 +27,7 @@ export class Viewport {
   private size = { width: 0, height: 0 };
   /** A position, and the height on the track where it has to stay. */
   private pin = { position: 0, y: 0 };
+  private writing = false;
   private arrangedHeight = 0;
   private shown = { from: 0, to: 0 };
 
@@ -47,6 +48,7 @@ export class Viewport {
     if (step === 0 || this.scroller.offsetWidth !== this.size.width) return false;
     const { strip, track, size } = this;
     const top = (this.top += step);
+    this.writing = false;
     if (top <= 0 && track.lead !== 0 && (track.lead > 0 || -step > size.height / 2)) {
       this.show(0, 0);
     } else if (strip.remaining > 0 && top + size.height >= track.height - 1) {
@@ -77,7 +79,10 @@ export class Viewport {
   absorbResize(): boolean {
     const { offsetWidth, clientHeight } = this.scroller;
     if (offsetWidth === 0) return false;
-    if (offsetWidth !== this.size.width || clientHeight !== this.size.height) return true;
+    if (offsetWidth !== this.size.width || clientHeight !== this.size.height) {
+      this.setWriting(false);
+      return true;
+    }
     if (Math.abs(this.strip.height - this.arrangedHeight) < 0.5) return false;
     this.holdStill();
     return true;
@@ -89,6 +94,12 @@ export class Viewport {
     const budget = shown.to - shown.from + BATCH;
     shown.from = movedBy(span, shown.from);
     strip.replace(blocksAfterEdit(content, strip, { span, origin, budget }));
+  }
+
+  /** From a key until the reader next reaches for the preview, it moves only when told to. */
+  setWriting(writing: boolean): void {
+    this.writing = writing;
+    this.track.paintOnly(writing ? { top: this.top, height: this.size.height } : null);
   }
 
   /** Every height may have changed, which the next `resized` has to allow for. */
@@ -116,6 +127,7 @@ export class Viewport {
 
   keepInView(position: number): void {
     const { strip, size } = this;
+    this.setWriting(true);
     if (!strip.holds(position)) return this.show(position, 0.5);
     const y = this.track.lead + strip.heightOf(position) - this.top;
     if (y < LINE && this.top > 0) this.show(position, 0.2);
@@ -154,6 +166,7 @@ export class Viewport {
       this.repin();
     }
     this.arrangedHeight = this.strip.height;
+    this.setWriting(this.writing);
   }
 
   private holdStill(): void {
