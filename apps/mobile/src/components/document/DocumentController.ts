@@ -35,6 +35,8 @@ interface Session {
   readonly draft: Draft;
   /** Absent until a page is ready, and made anew when that page dies. */
   link?: DraftLink;
+  /** The preview has not yet said whether it shows what was searched for. */
+  seeksHit?: boolean;
 }
 
 /** Shows one item at a time in a document page, whichever of the two is ready first. */
@@ -49,7 +51,13 @@ export class DocumentController {
   readonly host: DocumentHost = {
     edited: (change) => this.session?.link?.take(change),
     counted: (counts) => this.store.setState({ counts }),
-    found: (found) => this.store.setState({ found }),
+    found: (found) => {
+      this.store.setState({ found });
+      // A search hit that lies in markup, such as a link's address, shows only in the source.
+      const { finding } = this.store.getState();
+      if (this.session?.seeksHit && !finding && found.total === 0) this.arrange({ mode: 'source' });
+      if (this.session) this.session.seeksHit = false;
+    },
     moved: (position) => {
       if (this.session) services().library.rememberPosition(this.session.request.itemId, position);
     },
@@ -150,6 +158,7 @@ export class DocumentController {
     const layout = { ...before, mode };
     const { language = 'plain', preview: format = null } = fileTypeOf(item);
     session.link = new DraftLink(item.id, session.draft, page);
+    session.seeksHit = !resumed && query !== null && mode === 'preview';
 
     page.takeKeyboard();
     page.tell('open', {
