@@ -66,6 +66,17 @@ const ACTIONS = {
     return kill(app, n);
   },
   rememberKey: (app) => (app.olderKey = app.storage.values.get('index')),
+  // The library changes while the index is part-way through some work.
+  overlap: async (app, item, text, n) => {
+    let calls = 0;
+    const release = app.storage.holdWhen((call) => indexPaths(call) && calls++ >= n % 5);
+    const work = ACTIONS[pickFrom(['flush', 'extract', 'glance'], n)](app);
+    await jest.advanceTimersByTimeAsync(0);
+    await ACTIONS[pickFrom(['save', 'delete', 'rename', 'replace'], n)](app, item, text, n);
+    release();
+    await work;
+  },
+  glance: ({ index }) => index.search('e'),
   tornWrite: async (app, _, __, n) => {
     let calls = 0;
     app.storage.failWhen((call) => indexPaths(call) && calls++ >= n % 6);
@@ -117,6 +128,6 @@ test('after any actions, crashes and damage, search agrees with a plain scan', a
       }
       for (const query of QUERIES) await expectAgreement(app, query);
     }),
-    { seed: 11, numRuns: Number(process.env.RUNS ?? 120) },
+    { seed: 11, numRuns: 150 },
   );
 });

@@ -1,3 +1,4 @@
+import { createLiveSearch } from '@foxleaf/core/search/liveSearch';
 import { countWords } from '@foxleaf/core/text/words';
 
 import { addFile, addNote, save } from '../../support/library';
@@ -32,9 +33,12 @@ test('a long note is left alone while it is typed in, and is current on leaving'
   const text = 'Rain fell.\n'.repeat(95_000);
   const { id, storagePath } = await addNote(library, 'Long', text);
   await index.flush();
+  createLiveSearch(index, () => {}).ask({ query: 'rain', filter: 'all' });
+  await jest.advanceTimersByTimeAsync(1000);
   const reads = storage.count('read', storagePath);
   for (let words = 1; words <= 20; words++) {
     await save(library, id, text + 'more '.repeat(words));
+    library.rememberPosition(id, words);
     await jest.advanceTimersByTimeAsync(5000);
   }
   expect(storage.count('read', storagePath)).toBe(reads);
@@ -60,6 +64,28 @@ test('a launch reads one key for the top rows, and a search reads no item', asyn
   const itemReads = readsUnder(storage, 'library/');
   expect(await foundIn(index, 'number 299')).toEqual(['n299']);
   expect([readsUnder(storage, 'index/'), readsUnder(storage, 'library/')]).toEqual([1, itemReads]);
+});
+
+test('a row is right in the first frame, though the app died before the index followed', async () => {
+  const { id } = await addNote(app.library, 'Plan', 'One');
+  await app.index.flush();
+  await save(app.library, id, 'One two');
+  const { index } = await launchSearch(app.storage.restart());
+  await index.ready;
+  expect(index.summary(id)).toMatchObject({ words: 2, excerpt: 'One two' });
+});
+
+test('a rename while the item is being indexed is not lost', async () => {
+  const { library, storage, index } = app;
+  const { id, storagePath } = await addNote(library, 'Ash', 'Text');
+  await index.flush();
+  const release = storage.holdWhen(({ path }) => path === storagePath);
+  await library.rename(id, 'Elm');
+  await jest.advanceTimersByTimeAsync(0);
+  await library.rename(id, 'Ash');
+  release();
+  await index.flush();
+  expect((await index.search('ash')).names).toHaveLength(1);
 });
 
 test('past its memory the index reads from disk, and finds the same', async () => {

@@ -33,6 +33,6 @@ export function connectIndexStore(): Unsubscribe {
     if (Object.keys(before).some((id) => !(id in open))) void index.flush();
   };
 
-  const subscriptions = [index.subscribe(mirror), drafts.subscribe(flushOnLeaving)];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  const undo = [index.subscribe(mirror), drafts.subscribe(flushOnLeaving), index.close];
+  return () => undo.forEach((step) => step());
 }

@@ -13,12 +13,14 @@ import type { Item } from '../items/item';
 import type { Library } from '../library/library';
 
 const CHECKED_AT_ONCE = 200;
+const FIRST_SCREEN_ROWS = 8;
+const QUICK_BYTES = 16 * 1024;
 
 /** The index's entries and texts, in memory and on disk. Changes to them run one at a time. */
 export class Catalogue {
   readonly entries = new Map<string, SearchIndexEntry>();
-  /** Items whose entry is absent or out of date. The token tells one such spell from the next. */
-  readonly stale = new Map<string, symbol>();
+  /** Items whose entry is absent or out of date. */
+  readonly stale = new Set<string>();
   /** Items whose text is still to be extracted. */
   readonly waiting = new Set<string>();
   readonly changes = new Emitter<IndexChange>();
@@ -37,27 +39,28 @@ export class Catalogue {
     this.cache = new ContentCache(memoryBytes, this.entries);
     this.shards = new Shards(library.storage, this.entries);
     this.keys = new EntryKeys(library.storage);
-    this.topLoaded = this.keys.readTop().then((entries) => this.takeIn(entries));
+    this.topLoaded = this.inTurn(() => this.loadTop());
   }
 
   /** Reads every entry, once, and compares them with the library. */
   load(): Promise<void> {
     return (this.loading ??= this.inTurn(async () => {
       const pace = createPacer();
-      await this.topLoaded;
       this.takeIn(await this.keys.readRest(pace));
       await pace();
       for (const id of this.entries.keys()) if (!this.library.item(id)) this.forget(id);
       const items = this.library.items();
       for (let row = 0; row < items.length; row += CHECKED_AT_ONCE) {
         await pace();
-        for (const item of items.slice(row, row + CHECKED_AT_ONCE)) this.check(item);
+        for (const item of items.slice(row, row + CHECKED_AT_ONCE)) {
+          if (!this.isCurrent(item)) this.markStale(item.id);
+        }
       }
     }));
   }
 
   markStale(id: string): void {
-    this.stale.set(id, Symbol());
+    this.stale.add(id);
     this.cache.remove(id);
   }
 
@@ -71,24 +74,7 @@ export class Catalogue {
   /** Brings a stale item up to date. `learnt` adds what an extraction found out. */
   refresh(id: string, pace: Pace, learnt?: Partial<SearchIndexEntry>): Promise<Content | null> {
     void this.load();
-    return this.inTurn(async () => {
-      const cached = this.cache.contents.get(id);
-      if (cached) return cached;
-      const spell = this.stale.get(id);
-      const item = this.library.item(id);
-      const known = this.entries.get(id);
-      const made =
-        item && (await digest(this.library, item, known && { ...known, ...learnt }, pace));
-      if (this.stale.get(id) === spell) this.stale.delete(id);
-      if (!made || !this.library.item(id)) return null;
-
-      this.forget(id);
-      if (made.content) this.shards.add(id, made.content);
-      this.takeIn([made.entry]);
-      if (this.shards.hasFullShard) await this.shards.write().catch(() => undefined);
-      await pace();
-      return made.content && this.decode(id, made.content, this.entries.has(id));
-    });
+    return this.inTurn(async () => this.cache.contents.get(id) ?? this.remake(id, pace, learnt));
   }
 
   /** An entry's content, from its shard's bytes. Null when they are damaged. */
@@ -110,6 +96,35 @@ export class Catalogue {
     });
   }
 
+  /** If the app died before the index followed a save, the first screen is put right at once. */
+  private async loadTop(): Promise<void> {
+    this.takeIn(await this.keys.readTop());
+    const pace = createPacer();
+    for (const item of this.library.items().slice(0, FIRST_SCREEN_ROWS)) {
+      const isQuick = item.kind !== 'imported' && item.sizeBytes <= QUICK_BYTES;
+      if (isQuick && !this.isCurrent(item)) await this.remake(item.id, pace);
+    }
+  }
+
+  private async remake(id: string, pace: Pace, learnt?: Partial<SearchIndexEntry>) {
+    const item = this.library.item(id);
+    const known = this.entries.get(id);
+    const made = item && (await digest(this.library, item, known && { ...known, ...learnt }, pace));
+    const latest = this.library.item(id);
+    if (!latest) this.stale.delete(id);
+    if (!latest || !made) return null;
+    if (stampOf(latest) === stampOf(item) && latest.name === item.name) this.stale.delete(id);
+    else this.markStale(id);
+
+    this.forget(id);
+    if (made.content) this.shards.add(id, made.content);
+    this.takeIn([made.entry]);
+    await pace();
+    if (this.shards.hasFullShard) await this.shards.write().catch(() => undefined);
+    await pace();
+    return made.content && this.decode(id, made.content, this.entries.has(id));
+  }
+
   private decode(id: string, bytes: Uint8Array, current: boolean): Content {
     const content = decodeContent(bytes);
     if (current && !this.stale.has(id)) this.cache.offer(id, content);
@@ -118,20 +133,23 @@ export class Catalogue {
 
   private takeIn(entries: readonly SearchIndexEntry[]): void {
     for (const entry of entries) {
-      if (this.entries.has(entry.itemId)) continue;
+      if (this.entries.has(entry.itemId)) {
+        this.shards.abandon(entry.contentLower);
+        continue;
+      }
       this.entries.set(entry.itemId, entry);
       if (entry.coverage === 'waiting') this.waiting.add(entry.itemId);
     }
     this.changes.emit('summaries');
   }
 
-  private check(item: Item): void {
+  private isCurrent(item: Item): boolean {
     const entry = this.entries.get(item.id);
-    const current =
+    return (
       entry?.stamp === stampOf(item) &&
       entry.nameLower === nameLowerOf(item) &&
-      hasText(entry) === (entry.contentLower !== null);
-    if (!current) this.markStale(item.id);
+      hasText(entry) === (entry.contentLower !== null)
+    );
   }
 
   /** Deletes the files that no entry points to. */

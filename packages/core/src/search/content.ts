@@ -15,9 +15,18 @@ export interface Content {
   readonly size: number;
 }
 
-const BREAK = new RegExp(`[${SOFT_HYPHEN}${SOFT_GAP}](?<=\\S.)(?=\\S)`, 'g');
+const BREAK = new RegExp(`[${SOFT_HYPHEN}${SOFT_GAP}](?<!\\s.)(?!\\s)`, 'g');
 /** Folding drops both, so a character that no text uses carries them through. */
 const CARRIER = '\uffff';
+const MARKED_AT_ONCE = 128 * 1024;
+
+async function withCarriers(text: string, pace: Pace): Promise<string> {
+  const parts: string[] = [];
+  for (let from = 0; from < text.length; from += MARKED_AT_ONCE, await pace()) {
+    parts.push(text.slice(from, from + MARKED_AT_ONCE).replace(BREAK, CARRIER));
+  }
+  return parts.join('');
+}
 
 export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
   const joined = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
@@ -35,7 +44,7 @@ export async function encodeContent(
   extracted: boolean,
   pace: Pace,
 ): Promise<Uint8Array> {
-  const folding = new Folding(extracted ? source.replace(BREAK, CARRIER) : source);
+  const folding = new Folding(extracted ? await withCarriers(source, pace) : source);
   const pieces: Uint8Array[] = [];
   const breaks: number[] = [];
   let length = 0;

@@ -84,6 +84,7 @@ export async function digest(
   const { coverage, attempts, extracted } = known;
   if (!hasText(known)) return byName({ coverage, attempts });
   const text = await readExtracted(library.storage, item, known);
+  await pace();
   if (text === null) return byName({ coverage: 'waiting' });
   return {
     entry: { ...bare, coverage, extracted },

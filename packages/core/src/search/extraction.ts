@@ -54,37 +54,45 @@ function nextInLine({ library, entries, waiting }: Catalogue): Item | undefined 
     .sort((a, b) => attemptsOf(a) - attemptsOf(b) || a.sizeBytes - b.sizeBytes)[0];
 }
 
+/** False when it could not be written. The stamp keeps it from being said of a restored file. */
+async function record(catalogue: Catalogue, item: Item, learnt: Partial<SearchIndexEntry>) {
+  await catalogue.refresh(item.id, createPacer(), { ...learnt, stamp: stampOf(item) });
+  return catalogue.write();
+}
+
+/** `full` means that there is no room on the disk, and `broken` that the source failed. */
+async function attempt(catalogue: Catalogue, source: PageSource, item: Item, attempts: number) {
+  const reader = readerFor(item);
+  let outcome: Outcome | null = { coverage: 'unreadable' };
+  if (reader && attempts <= MOST_ATTEMPTS) {
+    // The attempt is on disk before it starts, because a file may take the whole app down.
+    if (!(await record(catalogue, item, { attempts }))) return 'full';
+    outcome = await readPages(source, item, reader).catch(() => null);
+    if (!outcome) return 'broken';
+  }
+  const { coverage, text } = outcome;
+  const extracted = text && checksum(text);
+  try {
+    if (text) await catalogue.library.storage.writeFile(extractedPath(item), text);
+  } catch {
+    return 'full';
+  }
+  await record(catalogue, item, { coverage, extracted });
+  return 'done';
+}
+
 export async function extractNext(catalogue: Catalogue, source: PageSource): Promise<boolean> {
   await catalogue.load();
   const item = nextInLine(catalogue);
-  const reader = item && readerFor(item);
-  if (!item || !reader) return true;
-
-  /** The stamp makes sure that what was learnt of this content is not said of a restored file. */
-  const record = async (learnt: Partial<SearchIndexEntry>): Promise<boolean> => {
-    await catalogue.refresh(item.id, createPacer(), { ...learnt, stamp: stampOf(item) });
-    return catalogue.write();
-  };
-  const conclude = async ({ coverage, text }: Outcome): Promise<void> => {
-    if (text) await catalogue.library.storage.writeFile(extractedPath(item), text);
-    await record({ coverage, extracted: text && checksum(text) });
-  };
+  if (!item) return true;
 
   const attempts = catalogue.entries.get(item.id)?.attempts ?? 0;
-  /** A full disk is not the file's fault. It is tried again after the next launch. */
-  const postpone = async (): Promise<void> => {
-    await record({ attempts });
+  const ending = await attempt(catalogue, source, item, attempts + 1);
+  if (ending === 'full') {
+    // That is not the file's fault. It is tried again after the next launch.
+    await record(catalogue, item, { attempts });
     catalogue.waiting.delete(item.id);
-  };
-
-  let outcome: Outcome | null | undefined;
-  if (attempts >= MOST_ATTEMPTS) outcome = { coverage: 'unreadable' };
-  // The attempt is on disk before it starts, because a file may take the whole app down.
-  else if (await record({ attempts: attempts + 1 })) {
-    outcome = await readPages(source, item, reader).catch(() => null);
-  } else await postpone();
-
-  if (outcome) await conclude(outcome).catch(postpone);
+  }
   catalogue.changes.emit('results');
-  return outcome !== null;
+  return ending !== 'broken';
 }

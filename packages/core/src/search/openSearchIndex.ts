@@ -33,5 +33,6 @@ export function openSearchIndex(library: Library, memoryBytes = MEMORY_BYTES): S
     extractNext: (source) => extractions(() => extractNext(catalogue, source)),
 
     flush: () => upkeep.flush(),
+    close: () => upkeep.close(),
   };
 }

@@ -63,4 +63,6 @@ export interface SearchIndex {
 
   /** Takes in the latest saves now, and writes the index. */
   flush(): Promise<void>;
+  /** Stops following the library. */
+  close(): void;
 }

@@ -53,11 +53,14 @@ export class Shards {
 
   /** Call it before the item's entry is replaced or removed. */
   remove(id: string): void {
-    const place = this.entries.get(id)?.contentLower;
-    if (place) this.outdated.add(place.shard);
+    this.abandon(this.entries.get(id)?.contentLower ?? null);
     const text = this.loose.get(id);
     if (text) this.looseWeight -= weightOf(text.bytes);
     this.loose.delete(id);
+  }
+
+  abandon(place: Place | null): void {
+    if (place) this.outdated.add(place.shard);
   }
 
   /** Empty when the file cannot be read. */

@@ -1,5 +1,6 @@
 import type { Catalogue } from './catalogue';
 import { nameLowerOf } from './entry';
+import type { Unsubscribe } from '../async/emitter';
 import { createPacer } from '../async/pacing';
 import type { Item } from '../items/item';
 import type { LibraryEvent } from '../library/library';
@@ -16,15 +17,26 @@ const restAfterSave = ({ sizeBytes }: Item): number => 200 + sizeBytes / 32;
 /** Decides when the catalogue catches up with the library, and when it is written. */
 export class Upkeep {
   /** Items that are being edited, with the timer that ends their rest. */
-  private readonly resting = new Map<string, Timer>();
+  private readonly resting = new Map<string, { item: Item; timer: Timer }>();
   /** What the user has just touched goes before the rest of a rebuild. */
   private readonly urgent = new Set<string>();
+  private readonly unsubscribe: Unsubscribe;
+  private readonly launchTimer: Timer;
+  private closed = false;
   private catchingUp = false;
   private writeTimer: Timer | undefined;
 
   constructor(private readonly catalogue: Catalogue) {
-    catalogue.library.subscribe((event) => this.follow(event));
-    setTimeout(() => void this.catchUp(), LAUNCH_GRACE_MS);
+    this.unsubscribe = catalogue.library.subscribe((event) => this.follow(event));
+    this.launchTimer = setTimeout(() => void this.catchUp(), LAUNCH_GRACE_MS);
+  }
+
+  close(): void {
+    this.closed = true;
+    this.unsubscribe();
+    clearTimeout(this.launchTimer);
+    clearTimeout(this.writeTimer);
+    for (const id of this.resting.keys()) this.endRest(id);
   }
 
   async flush(): Promise<void> {
@@ -38,7 +50,7 @@ export class Upkeep {
   }
 
   writeSoon(): void {
-    this.writeTimer ??= setTimeout(() => void this.writeNow(), WRITE_DELAY_MS);
+    if (!this.closed) this.writeTimer ??= setTimeout(() => void this.writeNow(), WRITE_DELAY_MS);
   }
 
   private async writeNow(): Promise<void> {
@@ -58,13 +70,9 @@ export class Upkeep {
         for (const { id } of event.items) catalogue.markStale(id);
         if (event.items.length === 1) for (const { id } of event.items) this.urgent.add(id);
         break;
-      case 'changed': {
-        const { id } = event.item;
-        if (catalogue.entries.get(id)?.nameLower === nameLowerOf(event.item)) break;
-        catalogue.markStale(id);
-        if (!this.resting.has(id)) this.urgent.add(id);
+      case 'changed':
+        if (!this.followChange(event.item)) return;
         break;
-      }
       case 'deleted':
         this.endRest(event.item.id);
         catalogue.forget(event.item.id);
@@ -81,6 +89,20 @@ export class Upkeep {
     void this.catchUp();
   }
 
+  /** False when only the cursor moved in a resting note, which a new search would index again. */
+  private followChange(item: Item): boolean {
+    const { id, name, pinned } = item;
+    const rest = this.resting.get(id);
+    const entry = this.catalogue.entries.get(id);
+    if (entry && entry.nameLower !== nameLowerOf(item)) {
+      this.catalogue.markStale(id);
+      if (!rest) this.urgent.add(id);
+    }
+    if (!rest) return true;
+    this.resting.set(id, { ...rest, item });
+    return rest.item.name !== name || rest.item.pinned !== pinned;
+  }
+
   private rest(item: Item): void {
     this.catalogue.markStale(item.id);
     this.endRest(item.id);
@@ -89,11 +111,11 @@ export class Upkeep {
       this.urgent.add(item.id);
       void this.catchUp();
     };
-    this.resting.set(item.id, setTimeout(wake, restAfterSave(item)));
+    this.resting.set(item.id, { item, timer: setTimeout(wake, restAfterSave(item)) });
   }
 
   private endRest(id: string): void {
-    clearTimeout(this.resting.get(id));
+    clearTimeout(this.resting.get(id)?.timer);
     this.resting.delete(id);
     this.urgent.delete(id);
   }
@@ -104,7 +126,8 @@ export class Upkeep {
     const { catalogue, urgent } = this;
     await catalogue.load();
     const pace = createPacer();
-    const isDue = (id: string): boolean => catalogue.stale.has(id) && !this.resting.has(id);
+    const isDue = (id: string): boolean =>
+      !this.closed && catalogue.stale.has(id) && !this.resting.has(id);
     const update = async (id: string): Promise<void> => {
       urgent.delete(id);
       if (!isDue(id)) return;
@@ -112,7 +135,7 @@ export class Upkeep {
       await catalogue.refresh(id, pace);
     };
 
-    for (let due; (due = [...catalogue.stale.keys()].filter(isDue)).length > 0;) {
+    for (let due; (due = [...catalogue.stale].filter(isDue)).length > 0;) {
       for (const id of due) {
         for (const touched of urgent) await update(touched);
         await update(id);
