@@ -2,6 +2,7 @@ import { Text } from '@codemirror/state';
 import { parseFragment, serialize } from 'parse5';
 
 import { markdownFormat } from '../../packages/pages/src/preview/markdown/markdownFormat';
+import { renderMarkdown } from '../../packages/pages/src/preview/markdown/renderMarkdown';
 
 const textOf = (string) => Text.of(string.split('\n'));
 
@@ -33,6 +34,8 @@ export function openNote(text, refresh = () => {}) {
     },
   };
 }
+
+export const htmlOf = (text) => openNote(text).html();
 
 const hasAttribute = (node, name) => node?.attrs?.some((attribute) => attribute.name === name);
 const isFiller = (node) => node.nodeName === '#comment' || node.value?.trim() === '';
@@ -67,6 +70,22 @@ export function asOneDocument(html) {
     )
     .trim();
 }
+
+/** The note's blocks put together, and the same text rendered in one go. */
+export const blockwiseAndWhole = (note) => [
+  asOneDocument(note.html()),
+  asOneDocument(renderMarkdown(note.text()).html),
+];
+
+/** Each formula of a note, with the definitions that hold for it. */
+export const formulasOf = (note) =>
+  note.blocks().flatMap((block) =>
+    [...block.html().matchAll(/<span data-math="(\w+)">([^<]+)/g)].map(([, kind, escaped]) => ({
+      tex: parseFragment(escaped).childNodes[0].value,
+      display: kind === 'display',
+      prelude: block.mathPrelude,
+    })),
+  );
 
 const INSERTIONS = [
   ...['', '', 'a', ' ', '  ', '    ', '\t', '\n', '\n', '\n\n', '*', '`', '$', '|', '[', ']', '"'],

@@ -20,6 +20,7 @@ const pauseAfterEdit = (length: number): number => Math.min(250, length / 2000);
 export class MarkdownDocument implements BlockDocument {
   private readonly map: SegmentMap;
   private survey = new Survey();
+  private surveyed = false;
   private rendered = new WeakMap<Segment, { html: string; key: string }>();
   private work: Generator<void> | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -72,7 +73,8 @@ export class MarkdownDocument implements BlockDocument {
     const keptFacts = this.map.edit(source, span);
     if (keptFacts && !this.work) return;
     this.work = this.readAndSurvey();
-    this.resumeAfter(this.waiting.length > 0 ? 0 : pauseAfterEdit(source.length));
+    // What is on screen may be a guess until the first survey, so typing does not hold that up.
+    if (this.surveyed && this.waiting.length === 0) this.resumeAfter(pauseAfterEdit(source.length));
   }
 
   outline(): OutlineEntry[] {
@@ -120,6 +122,7 @@ export class MarkdownDocument implements BlockDocument {
     for (const { item } of this.map.segments)
       if (item.facts.length > 0) yield survey.number(item.facts);
     this.survey = survey;
+    this.surveyed = true;
     this.rendered = new WeakMap();
   }
 

@@ -16,6 +16,10 @@
   list-style: none;
 }
 
+.preview [data-md='long'] {
+  padding-inline-start: 3.25em;
+}
+
 /* Keeps the margin of the last child inside, so that the bar is unbroken. */
 .preview blockquote[data-continues]::after {
   content: '';

@@ -12,14 +12,17 @@ const LONGEST_WHOLE: Readonly<Record<string, number>> = {
   code: 6000,
   table: 16_000,
   html: 32_000,
+  diagram: 50_000,
 };
 
 const PLACES_TRIED = 40;
 const PROSE_BREAK = /\n|(?<=[.!?] )(?=\p{L})|(?<=[。！？])/gu;
 const WORD_BREAK = /\n| (?![-*+#>\d.)]*\s)|(?<=,)(?=["{])|(?<=\p{Lo})(?=\p{Lo})/gu;
 
-export const isHuge = ({ type, raw }: NoteToken): boolean =>
-  raw.length > (LONGEST_WHOLE[type] ?? Infinity);
+export function isHuge(token: NoteToken): boolean {
+  const kind = token.type === 'code' && token.lang === 'mermaid' ? 'diagram' : token.type;
+  return token.raw.length > (LONGEST_WHOLE[kind] ?? Infinity);
+}
 
 interface Place {
   readonly offset: number;

@@ -82,7 +82,7 @@ function segmentsIn(excerpt: string, entry: Carry, pieceLength: number, atEnd: b
   markCutEnds(tokens, entry.split, null);
   const units = unitsOf(tokens);
   const opening = units[0] as Unit;
-  if (entry.atStart && tokens[0]?.type !== 'frontMatter' && /^\uFEFF?(?:---|\+\+\+)/.test(text)) {
+  if (entry.atStart && tokens[0]?.type !== 'frontMatter' && /^(?:---|\+\+\+)/.test(text)) {
     opening.horizon = Math.max(opening.horizon, FRONT_MATTER_REACH);
   }
 

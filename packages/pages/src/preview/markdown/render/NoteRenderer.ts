@@ -2,6 +2,7 @@ import { decodeHTMLStrict } from 'entities/decode';
 import { Renderer } from 'marked';
 
 import { codeHtml, escapeHtml } from '../../markup';
+import { plainText } from '../syntax/plainText';
 import { childrenOf, type CutEnds, type TokenOf } from '../syntax/tokens';
 import type { References } from './References';
 
@@ -34,7 +35,9 @@ export class NoteRenderer extends Renderer {
 
   override code(token: TokenOf<'code'>): string {
     const code = token.text.replace(/[^\n]$/, '$&\n');
-    return `${withCutEnds(codeHtml(code, languageIn(token.lang)), token)}\n`;
+    const language = languageIn(token.lang);
+    const isPartOfDiagram = language === 'mermaid' && (token.continued ?? token.continues);
+    return `${withCutEnds(codeHtml(code, isPartOfDiagram ? '' : language), token)}\n`;
   }
 
   override blockquote(token: TokenOf<'blockquote'>): string {
@@ -48,7 +51,11 @@ export class NoteRenderer extends Renderer {
   }
 
   override list(token: TokenOf<'list'>): string {
-    return withCutEnds(super.list(token), token);
+    const needsRoom = token.continued && Number(token.start) + token.items.length > 1000;
+    return withCutEnds(
+      withAttributes(super.list(token), needsRoom ? ' data-md="long"' : ''),
+      token,
+    );
   }
 
   override listitem(token: TokenOf<'list_item'>): string {
@@ -74,6 +81,13 @@ export class NoteRenderer extends Renderer {
 
   override link(token: TokenOf<'link'>): string {
     return super.link(token.autolink ? token : { ...token, href: decodeHTMLStrict(token.href) });
+  }
+
+  override image(token: TokenOf<'image'>): string {
+    if (!/\$|\\\(|\[\^/.test(token.text)) return super.image(token);
+    // Our own tokens would put their HTML into the description.
+    const text = plainText(childrenOf(token));
+    return super.image({ ...token, tokens: [{ type: 'text', raw: text, text }] });
   }
 
   override html(token: TokenOf<'html'>): string {

@@ -8,6 +8,7 @@ import { numberFormula } from '../syntax/equations';
 import { plainText } from '../syntax/plainText';
 import { childrenOf, type TokenOf } from '../syntax/tokens';
 
+const MAX_BACK_LINKS = 50;
 const EQUATION_REFERENCE = /\\(eq)?ref\s*\{([^{}]+)\}/g;
 
 const hrefTo = (id: string): string => `#${encodeURIComponent(id)}`;
@@ -49,7 +50,7 @@ export class References {
 
   footnote(label: string, body: string, opensRun: boolean): string {
     const { number = 0, citations = 0 } = this.survey.footnotes.get(label) ?? {};
-    const backLinks = Array.from({ length: citations }, (_, index) => {
+    const backLinks = Array.from({ length: Math.min(citations, MAX_BACK_LINKS) }, (_, index) => {
       const link = `href="${hrefTo(citationId(label, index + 1))}" aria-label="Back to the text"`;
       return `&nbsp;<a data-md="back" ${link}>↩\uFE0E${index > 0 ? `<sup>${index + 1}</sup>` : ''}</a>`;
     }).join('');

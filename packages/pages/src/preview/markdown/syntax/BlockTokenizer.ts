@@ -12,7 +12,7 @@ const HEADING_WITH_ID = /^( {0,3}#{1,6} .*) \{#([^\s{}]+)\}[ \t]*(?=\n|$)/;
 const ASKS_FOR_MARKDOWN = /\smarkdown=["']?(?:1|span|block)/;
 const OWN_BLOCK_HINT = /\$\$|\n {0,3}(?:\\\[|\\begin\{|\[\^)/;
 const OWN_BLOCK_OR_LITERAL = new RegExp(`\\n {0,3}(?=[$\\\\[])|\\$|${LITERAL.source}`, 'g');
-const TABLE_LINES = /^.+\n {0,3}([-:|][-:| \t]*)(?:\n.+)*/;
+const TABLE_LINES = /^.+\n {0,3}([-:|][-:| \t]*)(?=\n|$)(?:\n.+)*/;
 
 const cellCount = (row: string): number =>
   row

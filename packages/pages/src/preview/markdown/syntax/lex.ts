@@ -1,7 +1,6 @@
 import { getDefaults, Hooks, Lexer, type Links, type Token } from 'marked';
 
 import { BlockTokenizer } from './BlockTokenizer';
-import { FORMULA_REACH } from './formulas';
 import { maskFormulas, nextDollar, ownInline } from './inline';
 import type { NoteToken } from './tokens';
 
@@ -9,13 +8,14 @@ export const FRONT_MATTER_REACH = 16_000;
 
 const MAX_NESTING = 32;
 const YAML_MATTER =
-  /^\uFEFF?---[ \t]*\n((?:(?:#.*)?\n)*[^\s:#][^\n:]*:(?=\s)[^]*?)\n(?:---|\.\.\.)[ \t]*(?=\n|$)/;
-const TOML_MATTER = /^\uFEFF?\+\+\+[ \t]*\n([^]*?)\n\+\+\+[ \t]*(?=\n|$)/;
+  /^---[ \t]*\n((?:(?:#.*)?\n)*[^\s:#][^\n:]*:(?=\s)[^]*?)\n(?:---|\.\.\.)[ \t]*(?=\n|$)/;
+const TOML_MATTER = /^\+\+\+[ \t]*\n([^]*?)\n\+\+\+[ \t]*(?=\n|$)/;
 
 function mathFence(token: NoteToken): NoteToken | undefined {
-  if (token.type !== 'code' || token.lang !== 'math' || token.raw.length > FORMULA_REACH)
-    return undefined;
+  if (token.type !== 'code' || token.lang !== 'math') return undefined;
   const { raw, text: tex } = token;
+  // Until it is closed it runs on over the rest of the note, and has to be cut like any fence.
+  if (!/(?:```|~~~)$/.test(raw.trimEnd())) return undefined;
   return { type: 'formulaBlock', raw, tokens: [{ type: 'formula', raw, tex, display: true }] };
 }
 
