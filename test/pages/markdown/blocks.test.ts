@@ -25,6 +25,7 @@ describe.each([
   ['paragraph', hugeParagraph(9000)],
   ['line', filled('Rain *fell. Hard* it fell. ')],
   ['quote with lazy lines', `> ${hugeParagraph(9000)}`],
+  ['line in a list', `- ${filled('Rain fell. ')}\n- Next`],
   ['alert', `> [!NOTE]\n${filled('> Rain fell on the hills.\n>\n')}`],
   ['table', `| a | b |\n|-|-:|\n${filled('| Rain fell on the hills all day | $|x|$ |\n', 18_000)}`],
   ['fence', `\`\`\`js\n${filled('a = 1;\n\n# b\nc\n')}\`\`\`\n\nAfter`],
@@ -46,6 +47,11 @@ describe.each([
     note.replace(at, at, 'x');
     expect(note.blocks().filter(({ key }, index) => key !== before[index].key)).toHaveLength(1);
   });
+});
+
+test.each(['\n', ''])('a huge HTML table with %j between rows is cut between them', (gap) => {
+  const blocks = openNote(`<table>${filled(`<tr><td>a</td></tr>${gap}`, 40_000)}</table>`).blocks();
+  expect(blocks[5].html()).toMatch(/^<table><\/col>\n(<tr><td>a<\/td><\/tr>\n?)+<\/table>$/);
 });
 
 test('a long diagram stays whole', () => {

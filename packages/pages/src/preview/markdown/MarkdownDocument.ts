@@ -84,7 +84,8 @@ export class MarkdownDocument implements BlockDocument {
   }
 
   anchor(id: string): number | null {
-    const loosely = (name: string): string => name.replace(/^user-content-/, '').toLowerCase();
+    const loosely = (name: string): string =>
+      name.replace(/^user-content-|^-+|-+$/g, '').toLowerCase();
     const wanted = loosely(id);
     const found = this.targets((target) => wanted !== '' && loosely(target.id) === wanted);
     return (found.find((target) => target.id === id) ?? found[0])?.position ?? null;

@@ -23,3 +23,8 @@
 [data-math='inline'] .katex-html > .katex-base:last-child::after {
   content: '\2063';
 }
+
+/* A screen reader would otherwise hear a count of the rows that happen to be drawn. */
+.katex-mathml .mml-eqn-num::before {
+  content: none;
+}

@@ -42,7 +42,7 @@ function boundedCopy(macros: Macros): Macros {
         return ({ stack }: { stack: unknown[] }) => {
           expanded += (macro as { tokens: unknown[] }).tokens.length;
           if (stack.length < MAX_PENDING_TOKENS && expanded < MAX_EXPANDED_TOKENS) return macro;
-          throw new ParseError('The macros in this formula expand too far');
+          throw new Error('The macros in this formula expand too far');
         };
       },
     },
@@ -51,10 +51,10 @@ function boundedCopy(macros: Macros): Macros {
 
 function typeset(tex: string, options: KatexOptions): string {
   try {
-    if (tex.length > MAX_SOURCE_LENGTH) throw new ParseError('This formula is too long');
+    if (tex.length > MAX_SOURCE_LENGTH) throw new Error('This formula is too long');
     return renderToString(inKatexTerms(tex), { ...OPTIONS, ...options });
   } catch (error) {
-    const reason = error instanceof ParseError ? error.rawMessage : 'This formula nests too deeply';
+    const reason = error instanceof ParseError ? error.rawMessage : (error as Error).message;
     return `<span class="math-error" title="${escapeHtml(reason)}">${escapeHtml(tex)}</span>`;
   }
 }

@@ -1,9 +1,9 @@
 import type { Text } from '@codemirror/state';
 
-import type { EditedSpan } from '../../format';
 import { MAX_REACH, readSegments } from './readSegments';
 import { type Carry, NOTE_START, sameCarry, sameData, type Segment } from './segment';
 import { type Placed, SpanList } from './SpanList';
+import type { EditedSpan } from '../../format';
 
 /** The most that is read at once to reach a position. Beyond it, reading starts at a guess. */
 const NEAR = 40_000;

@@ -1,10 +1,10 @@
 import Slugger from 'github-slugger';
 import type { Links } from 'marked';
 
-import { lexInline, noLinks } from '../syntax/lex';
-import { withEmoji } from '../syntax/htmlText';
-import { plainText } from '../syntax/plainText';
 import type { Fact } from './segment';
+import { withEmoji } from '../syntax/htmlText';
+import { lexInline, noLinks } from '../syntax/lex';
+import { plainText } from '../syntax/plainText';
 
 /** A place that a link can lead to. */
 export interface Target {

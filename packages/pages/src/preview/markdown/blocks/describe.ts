@@ -1,10 +1,10 @@
+import { markCutEnds } from './pieces';
+import type { Carry, Fact, Segment, Split } from './segment';
 import { findDefinitions } from '../../math/definitions';
 import { numberFormula } from '../syntax/equations';
 import { markupOf, openTagsAfter } from '../syntax/htmlTags';
 import { lexBlocks, lexFully, noLinks } from '../syntax/lex';
 import { countLines, type NoteToken, visit } from '../syntax/tokens';
-import { markCutEnds } from './pieces';
-import type { Carry, Fact, Segment, Split } from './segment';
 
 /** Inline content is costly to read, and only these give it a meaning outside its segment. */
 const INLINE_FACT_HINT = /\[\^|\\(?:begin|label|[gex]?def|let|\w*command|Declare)/;
@@ -12,18 +12,31 @@ const HTML_ANCHOR = /<[a-z][^<>]*?\s(?:id|name)\s*=\s*(?:"([^"]+)"|'([^']+)'|([^
 const HTML_HEADING = /<h([1-6])\b[^<>]*>([^]{0,2000}?)<\/h\1>/gi;
 const MAX_PRELUDE = 50_000;
 
-function factsInMarkup(markup: string, line: number): Fact[] {
-  const shown = markup.replace(/<!--[^]*?(?:-->|$)/g, (comment) => comment.replace(/.+/g, ''));
-  const lineOf = ({ index }: RegExpExecArray): number => line + countLines(shown, index);
-  const anchors = [...shown.matchAll(HTML_ANCHOR)].map((match): Fact => ({
-    kind: 'anchor',
-    line: lineOf(match),
-    label: match.slice(1).join(''),
-  }));
-  const headings = [...shown.matchAll(HTML_HEADING)].map((match): Fact => {
-    const [, level, source = ''] = match;
-    return { kind: 'heading', line: lineOf(match), level: Number(level), source, inHtml: true };
+function matchesWithLines(text: string, pattern: RegExp, line: number) {
+  let counted = 0;
+  return [...text.matchAll(pattern)].map((match) => {
+    line += countLines(text.slice(counted, match.index));
+    counted = match.index;
+    return { line, groups: match.slice(1) };
   });
+}
+
+function factsInMarkup(markup: string, firstLine: number): Fact[] {
+  const shown = markup.replace(/<!--[^]*?(?:-->|$)/g, (comment) => comment.replace(/.+/g, ''));
+  const anchors = matchesWithLines(shown, HTML_ANCHOR, firstLine).map(({ line, groups }): Fact => ({
+    kind: 'anchor',
+    line,
+    label: groups.join(''),
+  }));
+  const headings = matchesWithLines(shown, HTML_HEADING, firstLine).map(
+    ({ line, groups: [level, source = ''] }): Fact => ({
+      kind: 'heading',
+      line,
+      level: Number(level),
+      source,
+      inHtml: true,
+    }),
+  );
   return [...anchors, ...headings];
 }
 

@@ -1,6 +1,6 @@
-import { childrenOf, countLines, lineStarts, NESTING, type NoteToken } from '../syntax/tokens';
 import { type Level, splitAlong } from './pieces';
 import type { Split } from './segment';
+import { childrenOf, countLines, lineStarts, NESTING, type NoteToken } from '../syntax/tokens';
 
 /** Lists and quotes are cut without a trace, so they are cut soonest. */
 const LONGEST_WHOLE: Readonly<Record<string, number>> = {
@@ -18,6 +18,9 @@ const LONGEST_WHOLE: Readonly<Record<string, number>> = {
 const PLACES_TRIED = 40;
 const PROSE_BREAK = /\n|(?<=[.!?] )(?=\p{L})|(?<=[。！？])/gu;
 const WORD_BREAK = /\n| (?![-*+#>\d.)]*\s)|(?<=,)(?=["{])|(?<=\p{Lo})(?=\p{Lo})/gu;
+const HTML_BREAK = /\n|(?<=>)(?=<(?:div|h\d|li|p|tr)\b)/gi;
+
+const isParagraph = ({ type }: NoteToken): boolean => type === 'paragraph' || type === 'text';
 
 export function isHuge(token: NoteToken): boolean {
   const kind = token.type === 'code' && token.lang === 'mermaid' ? 'diagram' : token.type;
@@ -57,11 +60,11 @@ export function findCut(
 
   function inLeaf(token: NoteToken, line: number, breaks: RegExp): Place | null {
     const from = Math.max(start, offsetOf(line));
-    const isProse = token.type === 'paragraph' || token.type === 'text';
-    // Both pieces need content: not only a table's header, or the line that closes a fence.
-    const earliest = Math.max(target - 1, isProse ? from + 1 : offsetOf(line + 2) + 1, start + 1);
     const lastLine = line + countLines(token.raw.trimEnd());
-    const latest = offsetOf(isProse ? lastLine + 1 : lastLine) - 1;
+    // Both pieces need content: not only a table's header, or the line that closes a fence.
+    const isFramed = token.type === 'table' || token.type === 'code';
+    const earliest = Math.max(target - 1, (isFramed ? offsetOf(line + 2) : from) + 1);
+    const latest = offsetOf(isFramed ? lastLine : lastLine + 1) - 1;
     const path = [{ token, child: 0 }];
     const tried: number[] = [];
     breaks.lastIndex = earliest;
@@ -79,7 +82,8 @@ export function findCut(
     if (NESTING.includes(token.type)) {
       return among(childrenOf(token), line, token);
     }
-    if (nested || token.type !== 'paragraph') return inLeaf(token, line, /\n/g);
+    if (token.type === 'html' && !nested) return inLeaf(token, line, HTML_BREAK);
+    if (!isParagraph(token)) return inLeaf(token, line, /\n/g);
     return inLeaf(token, line, PROSE_BREAK) ?? inLeaf(token, line, WORD_BREAK);
   }
 

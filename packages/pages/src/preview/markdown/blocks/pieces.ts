@@ -1,7 +1,7 @@
 // What lets the pieces of one huge list, quote, table, paragraph or fence read and look as one.
 
-import { childrenOf, type NoteToken, type TokenOf } from '../syntax/tokens';
 import type { Split } from './segment';
+import { childrenOf, type NoteToken, type TokenOf } from '../syntax/tokens';
 
 /** Stands in a lead for the content that earlier pieces hold. */
 const FILLER = '<!---->';

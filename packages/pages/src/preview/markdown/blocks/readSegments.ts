@@ -1,13 +1,13 @@
 import type { Text } from '@codemirror/state';
 
-import { awaitsCloser, FORMULA_REACH } from '../syntax/formulas';
-import { openTagsAfter } from '../syntax/htmlTags';
-import { FRONT_MATTER_REACH, lexBlocks } from '../syntax/lex';
-import { type NoteToken, PROSE } from '../syntax/tokens';
 import { describe } from './describe';
 import { findCut, isHuge } from './findCut';
 import { markCutEnds } from './pieces';
 import type { Carry, Segment } from './segment';
+import { awaitsCloser, FORMULA_REACH } from '../syntax/formulas';
+import { openTagsAfter } from '../syntax/htmlTags';
+import { FRONT_MATTER_REACH, lexBlocks } from '../syntax/lex';
+import { type NoteToken, PROSE } from '../syntax/tokens';
 
 const PIECE = { shortest: 300, usual: 1200, longest: 2000 };
 /** Enough text past a block to be sure of where it ends. */

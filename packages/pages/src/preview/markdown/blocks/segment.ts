@@ -20,7 +20,7 @@ export interface Carry {
 
 /** Something that other parts of the note can refer to. `line` counts from the segment's first. */
 export type Fact =
-  | { kind: 'link'; label: string; href: string; title: string }
+  | { kind: 'link'; label: string; href: string; title?: string }
   | { kind: 'heading'; line: number; level: number; source: string; inHtml?: true; id?: string }
   | { kind: 'footnote' | 'citation' | 'anchor'; line: number; label: string }
   | { kind: 'equation'; line: number; label: string; number: string }

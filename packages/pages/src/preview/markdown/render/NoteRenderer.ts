@@ -1,10 +1,10 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { Renderer } from 'marked';
 
+import type { References } from './References';
 import { codeHtml, escapeHtml } from '../../markup';
 import { plainText } from '../syntax/plainText';
 import { childrenOf, type CutEnds, type TokenOf } from '../syntax/tokens';
-import type { References } from './References';
 
 /** In a sentence these are shown as text, as on GitHub: as tags they would hide the words after them. */
 const SWALLOWING_TAG =

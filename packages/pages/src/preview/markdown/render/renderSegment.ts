@@ -1,5 +1,9 @@
 import { getDefaults, Parser, type RendererExtensionFunction } from 'marked';
 
+import { frontMatterHtml } from './frontMatter';
+import { NoteRenderer } from './NoteRenderer';
+import { References } from './References';
+import { taskOffsets } from './taskOffsets';
 import { codeHtml, escapeHtml } from '../../markup';
 import { loosen, markCutEnds, PROSE_LEAD } from '../blocks/pieces';
 import type { Segment } from '../blocks/segment';
@@ -8,10 +12,6 @@ import { withinTags } from '../syntax/htmlTags';
 import { withEmoji } from '../syntax/htmlText';
 import { lexFully } from '../syntax/lex';
 import type { NoteToken, OwnToken, TokenOf } from '../syntax/tokens';
-import { frontMatterHtml } from './frontMatter';
-import { NoteRenderer } from './NoteRenderer';
-import { References } from './References';
-import { taskOffsets } from './taskOffsets';
 
 type OwnRenderers = { [Type in OwnToken['type']]: (token: TokenOf<Type>) => string };
 

@@ -33,9 +33,9 @@ export function childrenOf(token: NoteToken): NoteToken[] {
   return (('tokens' in token && token.tokens) || []) as NoteToken[];
 }
 
-export function countLines(text: string, end = text.length): number {
+export function countLines(text: string): number {
   let count = 0;
-  for (let at = text.indexOf('\n'); at >= 0 && at < end; at = text.indexOf('\n', at + 1)) count++;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
   return count;
 }
 
