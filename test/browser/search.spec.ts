@@ -48,6 +48,7 @@ test('a note is found straight after leaving it, and opens at its first hit', as
 test('imports open at the hit, and unreadable PDFs hold nothing up', async ({ page }) => {
   await openApp(page);
   await importFiles(page, [
+    { name: 'menu.csv', content: Buffer.from('Le café crème;2\n'.repeat(9000), 'latin1') },
     { name: 'empty.pdf', content: '' },
     { name: 'torn.pdf', content: '%PDF-1.4 and no more' },
     { name: 'sets.pdf', content: textPdf(['Cover', 'Sums', 'Areas\nEach inte-\ngral is one.']) },
@@ -71,6 +72,8 @@ test('imports open at the hit, and unreadable PDFs hold nothing up', async ({ pa
     await goBack(page);
   }
 
+  await queryBox(page).fill('cafe creme');
+  await expect(row(page, 'menu.csv')).toContainText('9,000 matches');
   await queryBox(page).fill('torn');
   await expect(row(page, 'torn.pdf')).toBeVisible();
 });

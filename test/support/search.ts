@@ -7,9 +7,9 @@ export async function launchSearch(storage?, memoryBytes?) {
   return { library, storage: library.storage, index: openSearchIndex(library, memoryBytes) };
 }
 
-/** Writes everything, as going to the background does, and starts the app again. */
+/** Indexes and writes everything, and starts the app again. */
 export async function restartSearch({ library, storage, index }, memoryBytes?) {
-  await index.search('every text is indexed by a search');
+  await extractAll(index, barredPages(storage));
   await Promise.all([library.flush(), index.flush()]);
   return launchSearch(storage.restart(), memoryBytes);
 }
@@ -35,6 +35,7 @@ export function barredPages(storage) {
       pages = storage.textAt(item.storagePath).split('|');
       return 'opened';
     },
+    encodingOf: async () => 'utf-8',
     nextPages: async () => pages.splice(0, 2),
   };
 }

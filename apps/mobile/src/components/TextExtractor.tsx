@@ -11,7 +11,7 @@ import { PageHost } from './page/PageHost';
 import { useIndexStore } from '../stores/indexStore';
 import { services } from '../stores/services';
 
-/** A hidden page that reads the text of PDFs for search. It exists only while a file waits. */
+/** A hidden page that does search's slow reading. It exists only while a file waits. */
 export function TextExtractor(): ReactElement | null {
   const hasWork = useIndexStore(({ waiting }) => waiting > 0);
   return hasWork ? <HiddenPage /> : null;
@@ -32,6 +32,10 @@ function HiddenPage(): ReactElement {
         return page.ask('open', reader, item.sizeBytes);
       },
       nextPages: () => page.ask('nextPages'),
+      encodingOf(item, size) {
+        openPath.current = item.storagePath;
+        return page.ask('encodingOf', size);
+      },
     };
     const extractAll = async (): Promise<void> => {
       let sound = true;

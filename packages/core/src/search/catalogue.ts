@@ -28,6 +28,7 @@ export class Catalogue {
   readonly shards: Shards;
   readonly topLoaded: Promise<void>;
 
+  private readonly learnt = new Map<string, Partial<SearchIndexEntry>>();
   private readonly keys: EntryKeys;
   private readonly inTurn = createSerial();
   private loading: Promise<void> | undefined;
@@ -64,6 +65,14 @@ export class Catalogue {
     this.cache.remove(id);
   }
 
+  /** For the item's next entry. The stamp keeps the facts from being said of other content. */
+  learn(item: Item, facts: Partial<SearchIndexEntry>): void {
+    const stamp = stampOf(item);
+    const latest = this.library.item(item.id);
+    if (latest && stampOf(latest) === stamp) this.learnt.set(item.id, { ...facts, stamp });
+    this.markStale(item.id);
+  }
+
   forget(id: string): void {
     this.shards.remove(id);
     this.cache.remove(id);
@@ -71,10 +80,10 @@ export class Catalogue {
     this.waiting.delete(id);
   }
 
-  /** Brings a stale item up to date. `learnt` adds what an extraction found out. */
-  refresh(id: string, pace: Pace, learnt?: Partial<SearchIndexEntry>): Promise<Content | null> {
+  /** Brings a stale item up to date. */
+  refresh(id: string, pace: Pace): Promise<Content | null> {
     void this.load();
-    return this.inTurn(async () => this.cache.contents.get(id) ?? this.remake(id, pace, learnt));
+    return this.inTurn(async () => this.cache.contents.get(id) ?? this.remake(id, pace));
   }
 
   /** An entry's content, from its shard's bytes. Null when they are damaged. */
@@ -106,10 +115,11 @@ export class Catalogue {
     }
   }
 
-  private async remake(id: string, pace: Pace, learnt?: Partial<SearchIndexEntry>) {
+  private async remake(id: string, pace: Pace) {
     const item = this.library.item(id);
-    const known = this.entries.get(id);
-    const made = item && (await digest(this.library, item, known && { ...known, ...learnt }, pace));
+    const known = { ...this.entries.get(id), ...this.learnt.get(id) };
+    this.learnt.delete(id);
+    const made = item && (await digest(this.library, item, known, pace));
     const latest = this.library.item(id);
     if (!latest) this.stale.delete(id);
     if (!latest || !made) return null;

@@ -16,6 +16,8 @@ export interface Digest {
   readonly content: Uint8Array | null;
 }
 
+/** Finding a longer import's encoding would hold the thread, so the hidden page does that. */
+const DETECTED_AT_ONCE = 128 * 1024;
 const COUNTED_AT_ONCE = 16 * 1024;
 
 /** Markup stays within a line, so stretches end at one. Only a huge line is cut at a space. */
@@ -36,7 +38,8 @@ async function countInSlices(text: string, language: string, pace: Pace): Promis
 async function digestText(library: Library, item: Item, bare: SearchIndexEntry, pace: Pace) {
   const { language = 'plain', filter } = fileTypeOf(item);
   const whole = item.sizeBytes <= LIMITS.indexedBytes;
-  const { text, encoding } = await library.readText(item.id, LIMITS.indexedBytes);
+  const { text, encoding } = await library.readText(item.id, LIMITS.indexedBytes, bare.encoding);
+  await pace();
   const counted =
     item.kind === 'imported' ? '' : whole ? text : (await library.readText(item.id)).text;
   const entry: SearchIndexEntry = {
@@ -53,7 +56,7 @@ async function digestText(library: Library, item: Item, bare: SearchIndexEntry, 
 export async function digest(
   library: Library,
   item: Item,
-  known: SearchIndexEntry | undefined,
+  known: Partial<SearchIndexEntry>,
   pace: Pace,
 ): Promise<Digest> {
   const bare: SearchIndexEntry = {
@@ -66,23 +69,25 @@ export async function digest(
     excerpt: '',
     coverage: 'binary',
   };
-  const byName = (facts?: Partial<SearchIndexEntry>): Digest => ({
-    entry: { ...bare, ...facts },
+  const byName = (more?: Partial<SearchIndexEntry>): Digest => ({
+    entry: { ...bare, ...more },
     content: null,
   });
 
+  const facts = known.stamp === bare.stamp ? known : {};
+  const { coverage = 'waiting', attempts, extracted, encoding } = facts;
+
   if (!readerFor(item)) {
     if (!item.isTextual) return byName();
+    const isLong = item.kind === 'imported' && item.sizeBytes > DETECTED_AT_ONCE;
+    if (isLong && coverage === 'waiting') return byName({ coverage, attempts });
     // With no stamp, the next launch tries again.
-    return digestText(library, item, bare, pace).catch(() =>
+    return digestText(library, item, { ...bare, encoding }, pace).catch(() =>
       byName({ coverage: 'unreadable', stamp: '' }),
     );
   }
   if (item.sizeBytes > LIMITS.extractableBytes) return byName({ coverage: 'tooLarge' });
-  if (known?.stamp !== bare.stamp) return byName({ coverage: 'waiting' });
-
-  const { coverage, attempts, extracted } = known;
-  if (!hasText(known)) return byName({ coverage, attempts });
+  if (!hasText({ coverage })) return byName({ coverage, attempts });
   const text = await readExtracted(library.storage, item, known);
   await pace();
   if (text === null) return byName({ coverage: 'waiting' });

@@ -43,7 +43,7 @@ export function nameLowerOf(item: Item): string {
   return fold(shownNameOf(item));
 }
 
-export function hasText({ coverage }: ItemSummary): boolean {
+export function hasText({ coverage }: Pick<ItemSummary, 'coverage'>): boolean {
   return coverage === 'whole' || coverage === 'start';
 }
 

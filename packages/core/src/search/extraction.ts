@@ -3,7 +3,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Catalogue } from './catalogue';
 import { checksum } from './checksum';
 import { joinBytes } from './content';
-import { type SearchIndexEntry, stampOf } from './entry';
+import type { SearchIndexEntry } from './entry';
 import { extractedPath } from './extractedText';
 import { PAGE_BREAK, type PageSource, readerFor, type ReaderName } from './readers';
 import { createPacer } from '../async/pacing';
@@ -14,7 +14,7 @@ const MOST_ATTEMPTS = 3;
 /** For one step, so that a long book that makes progress is never cut off. */
 const STALL_MS = 45_000;
 
-type Outcome = Pick<SearchIndexEntry, 'coverage'> & { readonly text?: Uint8Array };
+type Outcome = Pick<SearchIndexEntry, 'coverage' | 'encoding'> & { readonly text?: Uint8Array };
 
 function unlessStalled<Result>(step: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
@@ -46,6 +46,13 @@ async function readPages(source: PageSource, item: Item, reader: ReaderName): Pr
   };
 }
 
+async function read(source: PageSource, item: Item): Promise<Outcome> {
+  const reader = readerFor(item);
+  if (reader) return readPages(source, item, reader);
+  const size = Math.min(item.sizeBytes, LIMITS.indexedBytes);
+  return { coverage: 'whole', encoding: await unlessStalled(source.encodingOf(item, size)) };
+}
+
 /** Small files first, and a file that has failed after all the others. */
 function nextInLine({ library, entries, waiting }: Catalogue): Item | undefined {
   const attemptsOf = ({ id }: Item): number => entries.get(id)?.attempts ?? 0;
@@ -54,30 +61,30 @@ function nextInLine({ library, entries, waiting }: Catalogue): Item | undefined 
     .sort((a, b) => attemptsOf(a) - attemptsOf(b) || a.sizeBytes - b.sizeBytes)[0];
 }
 
-/** False when it could not be written. The stamp keeps it from being said of a restored file. */
+/** False when it could not be written. */
 async function record(catalogue: Catalogue, item: Item, learnt: Partial<SearchIndexEntry>) {
-  await catalogue.refresh(item.id, createPacer(), { ...learnt, stamp: stampOf(item) });
+  catalogue.learn(item, learnt);
+  await catalogue.refresh(item.id, createPacer());
   return catalogue.write();
 }
 
 /** `full` means that there is no room on the disk, and `broken` that the source failed. */
 async function attempt(catalogue: Catalogue, source: PageSource, item: Item, attempts: number) {
-  const reader = readerFor(item);
   let outcome: Outcome | null = { coverage: 'unreadable' };
-  if (reader && attempts <= MOST_ATTEMPTS) {
+  if (attempts <= MOST_ATTEMPTS) {
     // The attempt is on disk before it starts, because a file may take the whole app down.
     if (!(await record(catalogue, item, { attempts }))) return 'full';
-    outcome = await readPages(source, item, reader).catch(() => null);
+    outcome = await read(source, item).catch(() => null);
     if (!outcome) return 'broken';
   }
-  const { coverage, text } = outcome;
+  const { text, ...facts } = outcome;
   const extracted = text && checksum(text);
   try {
     if (text) await catalogue.library.storage.writeFile(extractedPath(item), text);
   } catch {
     return 'full';
   }
-  await record(catalogue, item, { coverage, extracted });
+  await record(catalogue, item, { ...facts, extracted });
   return 'done';
 }
 

@@ -104,7 +104,7 @@ export class Upkeep {
   }
 
   private rest(item: Item): void {
-    this.catalogue.markStale(item.id);
+    this.catalogue.learn(item, { coverage: 'whole', encoding: 'utf-8' });
     this.endRest(item.id);
     const wake = (): void => {
       this.resting.delete(item.id);

@@ -4,6 +4,8 @@ import type { Opening, ReaderName } from '@foxleaf/core/search/readers';
 
 import { readPdf } from './pdf';
 import type { PagedText, Reader } from './reader';
+import { loadPart } from '../bridge/connect';
+import type * as Encoding from '../parts/encoding';
 import type { Channel } from '../protocol/channel';
 import type { ExtractionHost, ExtractionPage } from '../protocol/extraction';
 
@@ -21,14 +23,18 @@ export function createExtractionPage(app: Channel<ExtractionHost>): ExtractionPa
   /** Rejects when the app cannot supply bytes, which says nothing about the file. */
   let abandoned: Promise<never>;
 
-  async function read(from: number, to: number): Promise<Uint8Array> {
+  async function readBytes(from: number, to: number): Promise<Uint8Array> {
     const bytes = new Uint8Array(to - from);
     for (let start = from; start < to; start += RANGE_BYTES) {
       const range = { start, length: Math.min(RANGE_BYTES, to - start) };
-      const answer = app.ask('readRange', range);
-      answer.catch(abandon);
-      bytes.set(fromBase64(await answer), start - from);
+      bytes.set(fromBase64(await app.ask('readRange', range)), start - from);
     }
+    return bytes;
+  }
+
+  function read(from: number, to: number): Promise<Uint8Array> {
+    const bytes = readBytes(from, to);
+    bytes.catch(abandon);
     return bytes;
   }
 
@@ -58,5 +64,9 @@ export function createExtractionPage(app: Channel<ExtractionHost>): ExtractionPa
       return Promise.race([abandoned, open(reader, size)]);
     },
     nextPages: () => Promise.race([abandoned, nextPages()]),
+    async encodingOf(size) {
+      const { encodingOf } = await loadPart<typeof Encoding>('encoding');
+      return encodingOf(await readBytes(0, size));
+    },
   };
 }

@@ -7,10 +7,12 @@ export interface ExtractionPage {
   open(reader: ReaderName, size: number): Promise<Opening>;
   /** The text of the next few pages. Empty after the last. */
   nextPages(): Promise<string[]>;
+  /** Of a text file, judged by its first `size` bytes. */
+  encodingOf(size: number): Promise<string>;
 }
 
 /** What that page asks of the app. */
 export interface ExtractionHost {
-  /** Bytes of the open file, in base64. */
+  /** Bytes of the file in hand, in base64. */
   readRange(range: ByteRange): Promise<string>;
 }

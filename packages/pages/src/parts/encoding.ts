@@ -1,0 +1,1 @@
+export { encodingOf } from '@foxleaf/core/text/decode';
