@@ -26,9 +26,10 @@ export function createDocumentPage(app: Channel<DocumentHost>): DocumentPage {
     else app.tell('shortcut', action);
   });
 
-  // A note that opened without the soft keyboard still takes hardware keys at its cursor.
-  panes.frame.addEventListener('keydown', ({ target, key }) => {
-    if (target === panes.frame && key !== 'Tab' && key !== 'Shift') shown?.focus();
+  // While nothing in the page has the focus, hardware keys still go to the cursor.
+  window.addEventListener('keydown', ({ target, key }) => {
+    const isStray = target instanceof Node && target.contains(panes.frame);
+    if (isStray && key !== 'Tab' && key !== 'Shift') shown?.focus();
   });
 
   return {

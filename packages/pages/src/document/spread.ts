@@ -31,6 +31,9 @@ interface SpreadOptions {
 /** CodeMirror scrolls in one frame, and may correct itself in the next. Each event comes a frame late. */
 const ECHO_FRAMES = 3;
 
+/** The start of a note stays in view in the next mode too, if the cursor fits above this depth. */
+const UNSCROLLED_DEPTH = 0.9;
+
 /** Which panes show a document, and the place that they share. */
 export class Spread {
   mode: Mode = 'source';
@@ -58,7 +61,9 @@ export class Spread {
     if (this.mode === 'preview') {
       return this.shown ?? { position: this.rendered?.topPosition() ?? 0, depth: 0 };
     }
-    return (!view.state.readOnly && cursorPlace(view)) || { position: topPosition(view), depth: 0 };
+    const cursor = view.state.readOnly ? null : cursorPlace(view);
+    if (!cursor) return { position: topPosition(view), depth: 0 };
+    return view.scrollDOM.scrollTop > 0 ? cursor : { ...cursor, depth: UNSCROLLED_DEPTH };
   }
 
   show(place: Place): void {
