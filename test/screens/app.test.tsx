@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { App } from '../../apps/mobile/src/App';
 import { controlAppState } from '../support/doubles/appState';
 import { findDocumentPage } from '../support/doubles/pages';
 import { idOf, launch, textOf } from '../support/library';
@@ -14,7 +15,6 @@ import {
   press,
   renderLibrary,
 } from '../support/screenSteps';
-import { App } from '../../apps/mobile/src/App';
 
 async function storedText(storage, name) {
   const library = await launch(storage.clone());

@@ -11,8 +11,8 @@ import { useTabInSight } from '../../hooks/useTabInSight';
 import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
 import { useSystemStore } from '../../stores/systemStore';
-import { BackupReminder } from '../backup/BackupReminder';
 import { FLOATING_BUTTON_ROOM } from '../../theme/metrics';
+import { BackupReminder } from '../backup/BackupReminder';
 
 const GLIDE_WINDOW_MS = 1000;
 
