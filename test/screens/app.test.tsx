@@ -70,6 +70,17 @@ test('text that could not be saved marks its card, and no stale copy goes out', 
   expect(device.handOff.share).not.toHaveBeenCalled();
 });
 
+test('unsaved text outlasts Android rebuilding the screens', async () => {
+  const { device, storage, unmount } = await renderLibrary([note('Ash', { content: 'Ripe ' })]);
+  await typeInto('Ash', 'plum');
+  storage.failWrites();
+  await act(async () => unmount());
+  render(<App device={device} />);
+  await waitFor(() => expect(card('Ash')).toHaveAccessibleName(/unsaved/));
+  await openCard('Ash');
+  expect((await findDocumentPage()).text).toBe('Ripe plum');
+});
+
 test('a screen that fails saves the pending text and offers a way back', async () => {
   const PdfView = () => {
     throw new Error('The view broke');

@@ -13,7 +13,7 @@ import { connectIndexStore } from './indexStore';
 import { connectLibraryStore } from './libraryStore';
 import { connectRestoreStore } from './restoreStore';
 import { connectSearchStore } from './searchStore';
-import { provideServices, services } from './services';
+import { provideServices, type Services, services } from './services';
 import { connectSettingsStore } from './settingsStore';
 import { connectSystemStore } from './systemStore';
 import { dismissToast } from './toastStore';
@@ -38,13 +38,26 @@ function saveOnBackgrounding(): Unsubscribe {
   return () => subscription.remove();
 }
 
-/** Opens the library and ties every store to it. */
-export async function connect(device: DeviceParts): Promise<Unsubscribe> {
+async function openServices(device: DeviceParts): Promise<Services> {
   const library = await openLibrary({ storage: device.storage, newId: device.newId });
   const index = openSearchIndex(library);
   // The first rows' counts and excerpts, so that cards do not jump.
   await index.ready;
-  provideServices({ device, library, drafts: createDrafts(library), index });
+  return { device, library, drafts: createDrafts(library), index };
+}
+
+/**
+ * Android can rebuild the screens while the script lives on. They must then get the same library
+ * back: a second one would race the first, and lack any text that could not be saved.
+ */
+const opened = new WeakMap<DeviceParts, Promise<Services>>();
+
+/** Opens the library and ties every store to it. */
+export async function connect(device: DeviceParts): Promise<Unsubscribe> {
+  const opening = opened.get(device) ?? openServices(device);
+  opened.set(device, opening);
+  opening.catch(() => opened.delete(device));
+  provideServices(await opening);
 
   const undo = [
     connectSystemStore(),

@@ -4,7 +4,7 @@ import type { openSearchIndex } from '@foxleaf/core/search/openSearchIndex';
 
 import type { DeviceParts } from '../device/parts';
 
-interface Services {
+export interface Services {
   readonly device: DeviceParts;
   readonly library: Library;
   readonly drafts: Drafts;
