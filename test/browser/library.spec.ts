@@ -52,6 +52,11 @@ test.describe('with a touch screen', () => {
       await expect(lisbon).toBeVisible();
     }
 
+    await button(page, 'Add').tap();
+    await expect(menu(page, 'Add')).toBeVisible();
+    await page.touchscreen.tap(20, 20);
+    await expect(menu(page, 'Add')).toBeHidden();
+
     await chooseAction(page, 'Trip to Lisbon', 'Rename');
     await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
     await page.keyboard.type('Porto\n');
@@ -80,8 +85,12 @@ test('a long list draws only what is near, and keeps its place while a note is o
   await row(page, 'Note 45').click();
   await expect(title(page)).toHaveValue('Note 45');
   await expect(rows(page)).toHaveCount(0);
+  await title(page).fill('Drizzle');
+  await button(page, 'More').click();
+  await page.getByRole('button', { name: /^Find/ }).click();
+  await expect(page.getByRole('textbox', { name: /^Find/ })).toBeFocused();
   await goBack(page);
-  await expect(row(page, 'Note 45')).toBeInViewport();
+  await expect(row(page, 'Drizzle')).toBeInViewport();
   expect(await rows(page).count()).toBeLessThan(120);
 });
 

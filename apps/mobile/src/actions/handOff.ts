@@ -3,7 +3,7 @@ import { outgoingFileName } from '@foxleaf/core/items/names';
 import { Refusal } from '@foxleaf/core/refusal';
 import { discard, explainFailedWrite } from '@foxleaf/core/storage/writing';
 
-import { savedItem } from './savedItem';
+import { readyToCopy } from './readyToCopy';
 import { services } from '../stores/services';
 import { attempt, toast } from '../stores/toastStore';
 
@@ -15,7 +15,7 @@ const latestCopies = new Map<string, string>();
 /** Another app gets a copy under the item's real name, and never the library's own file. */
 async function outgoingCopy(id: string): Promise<string> {
   const { library } = services();
-  const item = await savedItem(id);
+  const item = await readyToCopy(id);
   const previous = latestCopies.get(id);
   if (previous) await discard(library.storage, previous);
 

@@ -1,13 +1,19 @@
 import { type Item, shownNameOf } from '@foxleaf/core/items/item';
 
 import { openWith, shareItem } from './handOff';
-import { savedItem } from './savedItem';
+import { readyToCopy } from './readyToCopy';
 import { askText, confirm, type MenuAction, showDetails, showMenu } from '../stores/dialogStore';
+import { usePlaceStore } from '../stores/placeStore';
 import { services } from '../stores/services';
 import { attempt, toast } from '../stores/toastStore';
 
 function togglePin({ id, pinned }: Item): Promise<void> {
-  return attempt(() => services().library.setPinned(id, !pinned), "Couldn't change the pin");
+  return attempt(async () => {
+    await services().library.setPinned(id, !pinned);
+    // In a list, the card itself shows it.
+    if (usePlaceStore.getState().openItemId === id)
+      toast(pinned ? 'Pin removed' : 'Pinned to the top of your library', 'success');
+  }, "Couldn't change the pin");
 }
 
 async function rename({ id, name }: Item): Promise<void> {
@@ -24,7 +30,7 @@ async function rename({ id, name }: Item): Promise<void> {
 
 function duplicate({ id }: Item): Promise<void> {
   return attempt(async () => {
-    await savedItem(id);
+    await readyToCopy(id);
     await services().library.duplicate(id);
     toast('Copy added to your library', 'success');
   }, "Couldn't duplicate this file");

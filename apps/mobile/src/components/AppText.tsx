@@ -19,14 +19,22 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const alignment = centered ? styles.centered : styles.leading;
   return (
-    <Text {...props} style={[textStyles[variant], alignment, { color: colors[tone] }, style]} />
+    <Text
+      {...props}
+      style={[
+        textStyles[variant],
+        styles.text,
+        centered && styles.centered,
+        { color: colors[tone] },
+        style,
+      ]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   // A right-to-left name keeps its reading order but lines up with its neighbours.
-  leading: { textAlign: 'left' },
+  text: { minWidth: 0, textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

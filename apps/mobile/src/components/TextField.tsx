@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -54,7 +55,9 @@ export function TextField({
           keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={colors.softInk}
           cursorColor={colors.accent}
-          selectionColor={colors.button}
+          // Android paints a selection in this very colour, and iOS the cursor.
+          selectionColor={Platform.OS === 'android' ? colors.selection : colors.accent}
+          selectionHandleColor={colors.accent}
           disableFullscreenUI
           {...props}
           onFocus={(event) => {

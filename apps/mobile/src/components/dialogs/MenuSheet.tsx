@@ -24,7 +24,8 @@ export function MenuSheet({ visible, menu }: MenuSheetProps): ReactElement {
           aria-label={label}
           onPress={() => {
             dismissDialog();
-            run();
+            // After the screen is uncovered, so that the action can move the focus there.
+            void Promise.resolve().then(run);
           }}
           style={styles.action}
         >

@@ -19,7 +19,7 @@ interface OverlayProps {
   /** False while it plays its exit. */
   readonly active: boolean;
   readonly progress: SharedValue<number>;
-  /** A field inside takes the focus, and so keeps the keyboard. */
+  /** A field inside keeps the keyboard, and a stray tap outside does not discard its text. */
   readonly hasField?: boolean;
   readonly children: ReactNode;
   onClose(): void;
@@ -66,13 +66,17 @@ function Scrim({
       onKeyDownCapture={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
       style={styles.frame}
     >
-      <Animated.View
-        aria-hidden
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fade]}
-      >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.frame} />
-      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fade]} />
       <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+        {!hasField && (
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {children}
       </KeyboardAvoidingView>
     </View>
@@ -81,5 +85,5 @@ function Scrim({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden', outlineStyle: 'solid', outlineWidth: 0 },
-  aboveKeyboard: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  aboveKeyboard: { flex: 1 },
 });

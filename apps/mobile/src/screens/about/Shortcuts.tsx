@@ -12,6 +12,7 @@ const SHORTCUTS = {
   'Ctrl+E': 'Edit or Preview',
   'Ctrl+\\': 'Split on or off',
   'Ctrl+K': 'Make a link',
+  'Ctrl+F': 'Find',
   Tab: 'Indent',
   'Shift+Tab': 'Outdent',
 };
