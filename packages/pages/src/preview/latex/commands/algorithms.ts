@@ -1,6 +1,6 @@
 import { nextNumber, setCount } from './counters';
 import { float } from './figures';
-import { readName } from '../engine/expansion';
+import { nextCommand, readName } from '../engine/expansion';
 import { type Command, each, type Family, macro, mapped, pairs, rewrite } from '../engine/family';
 import type { Interpreter } from '../engine/interpreter';
 import { box, findScope } from '../engine/state';
@@ -10,6 +10,8 @@ const IN = `\\begin@{${SUBSTEPS}}`;
 const OUT = `\\end@{${SUBSTEPS}}`;
 
 const line = (keyword: string): string => `\\State\\textbf{${keyword}} `;
+
+const described = (word: string): string => `\\par\\textbf{${word}:} #1\\par`;
 
 const BLOCKS: Record<string, [string, string]> = {
   If: ['if', 'then'],
@@ -47,11 +49,11 @@ const STATEMENTS: Record<string, Command> = {
   ...mapped(pairs('Function=function Procedure=procedure'), (word) =>
     rewrite('mm', `${line(word)}\\Call{#1}{#2}${IN}`),
   ),
-  ...mapped(
-    pairs(
-      String.raw`Require=\algorithmicrequire Ensure=\algorithmicensure KwIn=Input: KwOut=Output: KwData=Data: KwResult=Result:`,
-    ),
-    (word) => rewrite('', `\\Statex\\textbf{${word}} `),
+  ...mapped(pairs(String.raw`Require=\algorithmicrequire Ensure=\algorithmicensure`), (word) =>
+    rewrite('', `\\Statex\\textbf{${word}} `),
+  ),
+  ...mapped(pairs('KwIn=Input KwOut=Output KwData=Data KwResult=Result'), (word) =>
+    rewrite('m', described(word)),
   ),
   State(tex) {
     tex.out.endParagraph();
@@ -97,10 +99,7 @@ export const algorithms: Family = {
     eIf: rewrite('mmm', '\\If{#1}{#2}\\Else{#3}'),
     Begin: block('', line('begin')),
     ...each('tcp tcc', rewrite('som', '{\\color{gray}\\texttt{//} #3}\\par')),
-    ...each(
-      'SetKwInOut SetKwInput',
-      keywordMaker('m', (word) => `\\par\\textbf{${word}:} #1\\par`),
-    ),
+    ...each('SetKwInOut SetKwInput', keywordMaker('m', described)),
     SetKw: keywordMaker('', (word) => `\\textbf{${word}} `),
     SetKwData: keywordMaker('', (word) => `\\textsf{${word}}\\xspace`),
     SetKwFunction: keywordMaker('g', (word) => `\\texttt{${word}}\\IfValueT{#1}{(#1)}`),
@@ -124,7 +123,12 @@ export const algorithms: Family = {
       if (isNumbered) tex.define('theline@', macro('', '\\arabic{line@}'));
       tex.define('AND', macro('', '\\textbf{and} '));
     },
-    [SUBSTEPS]: (tex) => tex.open({ box: box('div', 'tex-substeps') }),
+    [SUBSTEPS](tex) {
+      // A comment belongs to the line that opens the block.
+      if (/^comment$/i.test(nextCommand(tex)))
+        tex.run(`${tex.input.token()}{${tex.input.argument()}}`);
+      tex.open({ box: box('div', 'tex-substeps') });
+    },
   },
   macros: {
     Call: macro('mm', '\\textsc{#1}\\ifblank{#2}{}{(\\text{#2})}'),

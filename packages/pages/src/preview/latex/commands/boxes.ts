@@ -3,7 +3,7 @@ import { defineEnvironment, readCommandName, readSignature } from './definitions
 import { readArguments } from '../engine/arguments';
 import { readName } from '../engine/expansion';
 import { type Command, each, type Expander, type Family, macro, rewrite } from '../engine/family';
-import { holdsBlocks } from '../engine/html';
+import { holdsBlocks, textOf } from '../engine/html';
 import type { Interpreter } from '../engine/interpreter';
 import { box, type Opening } from '../engine/state';
 import type { Style } from '../engine/style';
@@ -17,7 +17,8 @@ function aligned({ scope }: Interpreter, align: Style['align']): Opening {
 /** A tinted panel, with a title if there is one. */
 export function openPanel(tex: Interpreter, tone: string, title = ''): void {
   tex.open({ box: box('div', `tex-panel tex-on-${tone || 'page'}`, true) });
-  if (title.trim()) tex.block(`<div class="tex-panel-title">${tex.render(title)}</div>`);
+  const html = tex.render(title).replace(/<[bh]r>/g, ' ');
+  if (textOf(html)) tex.block(`<div class="tex-panel-title">${html}</div>`);
 }
 
 const panelWithOptions: Command = (tex) => {
@@ -81,8 +82,12 @@ export const boxes: Family = {
       defineEnvironment(tex, readName(tex), 'O{}', `\\panel@[${options},#1]`);
     },
     'panel@': panelWithOptions,
-    MakeFramed: rewrite('m', '\\begin@{framed}'),
-    endMakeFramed: rewrite('', '\\end@{framed}'),
+    // The author's own frame is not drawn, but any words on it become the panel's title.
+    MakeFramed(tex) {
+      tex.input.argument();
+      openPanel(tex, '', tex.meaning('FrameCommand') ? '\\let\\fbox\\relax\\FrameCommand{}' : '');
+    },
+    endMakeFramed: rewrite('', ''),
   },
   environments: {
     center: (tex) => tex.open(aligned(tex, 'center')),

@@ -17,6 +17,7 @@ function skipBranch({ input }: Interpreter, stops: readonly string[]): string {
   let depth = 0;
   let stop = '';
   const find = (text: string): number => {
+    if (!input.inExpansion && !text.includes('fi')) return -1;
     for (const { 0: whole, 1: name = '', index } of text.matchAll(COMMANDS)) {
       if (depth > TEX_LIMITS.nesting) break;
       if (whole.startsWith('\\if') && name !== 'iff' && !(name in TWO_WAY_TESTS)) depth++;

@@ -65,7 +65,7 @@ function defineDocumentEnvironment(tex: Interpreter): void {
     tex,
     name,
     signature,
-    `\\body@${NAME_END}${code.replaceAll(`#${last}`, `\\BODY${NAME_END}`)}`,
+    `\\body@{${code.replaceAll(`#${last}`, `\\BODY${NAME_END}`)}}`,
   );
 }
 
@@ -134,8 +134,12 @@ export const definitions: Family = {
       defineDocumentEnvironment,
     ),
     NewEnviron: (tex) =>
-      defineEnvironment(tex, readName(tex), readSignature(tex), `\\body@ ${tex.input.argument()}`),
-    'body@': (tex) => tex.define('BODY', macro('', readBody(tex, tex.scope.name))),
+      defineEnvironment(tex, readName(tex), readSignature(tex), `\\body@{${tex.input.argument()}}`),
+    'body@'(tex) {
+      const code = tex.input.argument();
+      tex.define('BODY', macro('', readBody(tex, tex.scope.name)));
+      tex.insert(code);
+    },
     DeclareMathOperator(tex) {
       const star = tex.input.flag('*') ? '*' : '';
       define(tex, readCommandName(tex), '', `\\operatorname${star}{${tex.input.argument()}}`);

@@ -57,9 +57,13 @@ function beginBuiltIn(tex: Interpreter, name: string, unclosed: boolean): void {
   }
 }
 
+function isFenced({ scope }: Interpreter): boolean {
+  return scope.depth > 0 && !findScope(scope, ({ depth }) => depth === 1);
+}
+
 /** Whatever the preamble left open ends here, but its definitions stay. */
 function beginDocument(tex: Interpreter): void {
-  if (tex.phase !== 'preamble' || tex.input.isEnclosed) return;
+  if (tex.phase !== 'preamble' || isFenced(tex)) return;
   const { macros } = tex.scope;
   tex.close({ depth: 1 });
   tex.change({ macros });
@@ -68,7 +72,7 @@ function beginDocument(tex: Interpreter): void {
 }
 
 function endDocument(tex: Interpreter): void {
-  if (tex.phase !== 'body' || !tex.input.inSource) return;
+  if (tex.phase !== 'body' || !tex.input.inSource || isFenced(tex)) return;
   tex.close({ depth: 1 });
   tex.phase = 'ended';
 }

@@ -1,3 +1,4 @@
+import { Overflow, TEX_LIMITS } from '../engine/limits';
 import { readArguments } from '../engine/arguments';
 import { closeHalfTyped } from './characters';
 import { count, nextNumber, setCount, setTarget } from './counters';
@@ -95,6 +96,8 @@ export const headings: Family = {
     minisec: rewrite('m', '\\paragraph*{#1}'),
     tableofcontents(tex) {
       tex.input.optional();
+      if (count(tex, 'contents@') >= TEX_LIMITS.contents) throw new Overflow('is used too often');
+      setCount(tex, 'contents@', count(tex, 'contents@') + 1);
       if (tex.get('class') !== 'beamer')
         tex.block(`<p class="tex-lead">${tex.render('\\contentsname')}</p>`);
       tex.block(blankFor({ kind: 'contents' }));

@@ -59,6 +59,16 @@ const GERMAN_SHORTHANDS = pairs(
 const localeOf = (tex: Interpreter): string => tex.get('language') || 'en';
 const languageOf = (tex: Interpreter): Language => LANGUAGES[localeOf(tex)] ?? ENGLISH;
 
+const MONTHS = words(
+  'January February March April May June July August September October November December',
+);
+
+/** The first use of `Intl` takes longer than the whole first screen, so English does without. */
+function longDate(date: Date, locale: string): string {
+  if (locale !== 'en') return date.toLocaleDateString(locale, { dateStyle: 'long' });
+  return `${MONTHS[date.getMonth()]} ${date.getDate()}, ${date.getFullYear()}`;
+}
+
 /** The last language among the options is the document's. */
 export function selectLanguage(tex: Interpreter, options: string): void {
   for (const name of options.split(',')) {
@@ -95,7 +105,7 @@ export const languages: Family = {
         (tex) => words(languageOf(tex).captions)[index] ?? '',
       ]),
     ),
-    today: (tex) => new Date().toLocaleDateString(localeOf(tex), { dateStyle: 'long' }),
+    today: (tex) => longDate(new Date(), localeOf(tex)),
     year: () => String(new Date().getFullYear()),
     month: () => String(new Date().getMonth() + 1),
     day: () => String(new Date().getDate()),

@@ -69,8 +69,8 @@ function addNote(tex: Interpreter, number: string): void {
 
 const footnote: Command = (tex, name) => {
   const { target } = tex.scope;
-  const own = literal(tex.input.optional() ?? '');
-  const number = /^\d+$/.test(own) ? own : nextNumber(tex, 'footnote', 'Footnote');
+  const own = name === 'thanks' ? '*' : literal(tex.input.optional() ?? '');
+  const number = /^[\d*]+$/.test(own) ? own : nextNumber(tex, 'footnote', 'Footnote');
   tex.inline(markHtml(number));
   if (name === 'sidenote') tex.input.optional();
   if (name !== 'footnotemark') addNote(tex, number);

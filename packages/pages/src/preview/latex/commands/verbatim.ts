@@ -104,7 +104,7 @@ export const verbatim: Family = {
       defineEnvironment(tex, name, '', '\\listing@');
     },
     'listing@': listing,
-    excludecomment: (tex) => defineEnvironment(tex, readName(tex), '', '\\body@'),
+    excludecomment: (tex) => defineEnvironment(tex, readName(tex), '', '\\body@{}'),
     includecomment: (tex) => defineEnvironment(tex, readName(tex), '', ''),
   },
   environments: ENVIRONMENTS,

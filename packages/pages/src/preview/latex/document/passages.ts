@@ -80,7 +80,9 @@ export class Passages {
 
   edit(source: Text, span: EditedSpan): void {
     const before = new Set([...this.environments.unclosed].map((at) => shifted(at, span)));
+    const { hasPreamble } = this.environments;
     this.environments = updateIndex(this.environments, this.source, source, span);
+    if (hasPreamble !== this.environments.hasPreamble) this.trusted = 0;
     this.source = source;
     this.window = { from: 0, text: '' };
     this.forget(({ from, reach }) => from <= span.oldTo && span.from <= from + reach);
@@ -122,7 +124,16 @@ export class Passages {
         if (from + reading.reach + SLACK < end || end === this.source.length) {
           const lineEnd = this.source.lineAt(from + reading.length - 1).to - from;
           const reach = Math.max(reading.reach, Math.min(lineEnd, reading.length + SLACK));
-          return { ...reading, reach, from, entry, files };
+          // Spelled out, because every key loops over all passages and spread objects are slow to read.
+          return {
+            from,
+            length: reading.length,
+            reach,
+            entry,
+            exit: reading.exit,
+            pieces: reading.pieces,
+            files,
+          };
         }
       }
       this.window = { from, text: withoutReserved(this.source.sliceString(from, from + size)) };

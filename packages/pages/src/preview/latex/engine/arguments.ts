@@ -1,5 +1,5 @@
 import { Input } from './input';
-import { ENDLESS, Overflow, TEX_LIMITS } from './limits';
+import { ENDLESS, TEX_LIMITS } from './limits';
 import type { Macro } from './state';
 import { sealed, unbraced } from './syntax';
 
@@ -65,7 +65,7 @@ export function callMacro(input: Input, { signature, body }: Macro): string {
   body.split(/(\\[\\#]|#[#1-9])/).forEach((piece, index) => {
     if (index % 2 === 0 || piece.startsWith('\\')) result += sealed(piece);
     else result += piece === '##' ? '#' : sealed(values[Number(piece[1]) - 1] ?? '');
-    if (result.length > TEX_LIMITS.expandedLength) throw new Overflow(ENDLESS);
+    if (result.length > TEX_LIMITS.expandedLength) throw ENDLESS;
   });
   return result;
 }

@@ -68,7 +68,7 @@ export function expanded(tex: Interpreter, source: string): string {
 
 /** Reads an argument that names something, such as a label, a counter or a file. */
 export function readName(tex: Interpreter): string {
-  return literal(expanded(tex, tex.input.argument())).trim();
+  return withoutBlanks(literal(expanded(tex, tex.input.argument()))).trim();
 }
 
 /** The text that a piece of TeX shows, without its styles. */

@@ -36,11 +36,6 @@ export class Input {
     return this.frame.file === null;
   }
 
-  /** Whether reading is `within` a piece of text. */
-  get isEnclosed(): boolean {
-    return this.floor > 0;
-  }
-
   get depth(): number {
     return this.below.length;
   }
@@ -161,7 +156,9 @@ export class Input {
 
   /** An argument that runs up to `closer`. */
   delimited(closer: string): string {
-    const length = this.distanceTo((text) => delimiterAt(text, closer));
+    const length = this.distanceTo((text) =>
+      text.includes(closer) ? delimiterAt(text, closer) : -1,
+    );
     return this.upTo(length, closer.length);
   }
 

@@ -1,11 +1,12 @@
 import { callMacro } from './arguments';
 import type { Expander, Vocabulary } from './family';
 import type { Input } from './input';
-import { Budget, Overflow, TEX_LIMITS } from './limits';
+import { Budget, TEX_LIMITS, TOO_DEEP } from './limits';
 import type { Mark } from './marks';
 import {
   FENCE,
   GROUP,
+  innerScope,
   type Meaning,
   type Opening,
   type Phase,
@@ -92,7 +93,7 @@ export class Interpreter {
   /** Runs a task that may come back here, within the limit on nesting. */
   nested<Result>(task: () => Result): Result {
     try {
-      if (++this.recursion > TEX_LIMITS.nesting) throw new Overflow('is nested too deeply');
+      if (++this.recursion > TEX_LIMITS.nesting) throw TOO_DEEP;
       return task();
     } finally {
       this.recursion--;
@@ -108,23 +109,12 @@ export class Interpreter {
   }
 
   open(opening: Opening): void {
-    const parent = this.scope;
-    const depth = parent.depth + 1;
-    if (depth > TEX_LIMITS.nesting) throw new Overflow('is nested too deeply');
-    const bare = parent.bare && !opening.box;
-    const box = (this.phase === 'body' && opening.box) || null;
-    this.scope = {
-      ...parent,
-      name: '',
-      trailer: '',
-      unclosed: false,
-      bare,
-      ...opening,
-      box,
-      parent,
-      depth,
-    };
-    if (box) this.out.block(box.open);
+    if (this.scope.depth >= TEX_LIMITS.nesting) throw TOO_DEEP;
+    this.scope = innerScope(
+      this.scope,
+      this.phase === 'body' ? opening : { ...opening, box: null },
+    );
+    if (this.scope.box) this.out.block(this.scope.box.open);
   }
 
   /** Opens a scope around the next argument, which is then read like any other text. */

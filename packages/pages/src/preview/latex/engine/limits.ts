@@ -10,12 +10,16 @@ export const TEX_LIMITS = {
   /** Files, and their characters, that one block may read. */
   files: 300,
   filesLength: 5_000_000,
+  /** Tables of contents, each of which repeats every heading. */
+  contents: 100,
 } as const;
 
 /** A limit was passed. The command that led to it shows this message in place of its output. */
 export class Overflow extends Error {}
 
-export const ENDLESS = 'expands without end';
+// Made once, because recording a stack for each of many failures is slow.
+export const TOO_DEEP = new Overflow('is nested too deeply');
+export const ENDLESS = new Overflow('expands without end');
 
 const STRIKES = 3;
 const SHARE_AFTER_STRIKES = 1 / 50;
@@ -36,7 +40,7 @@ export class Budget {
 
   spend(length: number): void {
     this.length -= length;
-    if (--this.expansions < 0 || this.length < 0) throw new Overflow(ENDLESS);
+    if (--this.expansions < 0 || this.length < 0) throw ENDLESS;
   }
 
   spendOnFile(length: number): void {

@@ -111,6 +111,20 @@ export function initialState(phase: Phase): State {
   return { phase, scope, globals: [] };
 }
 
+export function innerScope(parent: Scope, opening: Opening): Scope {
+  const scope: Scope = {
+    ...parent,
+    parent,
+    depth: parent.depth + 1,
+    name: '',
+    box: null,
+    trailer: '',
+    unclosed: false,
+    bare: parent.bare && !opening.box,
+  };
+  return Object.assign(scope, opening);
+}
+
 /** Deep equality, which is quick on states because they share most of their parts. */
 export function isSame(a: unknown, b: unknown): boolean {
   if (a === b) return true;

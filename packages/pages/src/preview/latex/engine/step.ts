@@ -65,7 +65,10 @@ function guarded(tex: Interpreter, act: () => void): void {
     marks.length = markCount;
     footnotes.length = noteCount;
     tex.set('overflows', String(overflows + 1));
-    showError(tex, `${/^\\[a-zA-Z@]+/.exec(typed)?.[0] ?? 'This'} ${error.message}`);
+    showError(
+      tex,
+      `${/^\\(?:begin\{.*?\}|[a-zA-Z@]+)/.exec(typed)?.[0] ?? 'This'} ${error.message}`,
+    );
   }
 }
 

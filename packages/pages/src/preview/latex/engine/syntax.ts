@@ -9,6 +9,7 @@ const TRAILING_NAME = /\\[a-zA-Z@]+$/;
 /** The offset of the brace that closes the group whose content starts at `from`, or -1. */
 export function groupEnd(text: string, from: number): number {
   const ahead = text.slice(from, from + TEX_LIMITS.lookahead);
+  if (!ahead.includes('}')) return -1;
   let depth = 1;
   BRACES.lastIndex = 0;
   for (let found; depth <= 2 * TEX_LIMITS.nesting && (found = BRACES.exec(ahead));) {

@@ -9,7 +9,7 @@ import { type Command, each, words } from '../engine/family';
 import { holdsBlocks, textOf } from '../engine/html';
 import type { Interpreter } from '../engine/interpreter';
 import { withoutBlanks } from '../engine/marks';
-import { FENCE } from '../engine/state';
+import { FENCE, findScope, GROUP } from '../engine/state';
 import { step } from '../engine/step';
 import { NAME_END } from '../engine/syntax';
 
@@ -142,12 +142,10 @@ function borrow(formula: Formula, command: Command, name: string): void {
     tex.open({ name: FENCE, bare: true });
     const fence = tex.scope;
     const { depth } = tex.input;
+    const inArgument = (): boolean =>
+      findScope(tex.scope, ({ name, unclosed }) => name === GROUP && !unclosed) !== null;
     command(tex, name);
-    while (
-      tex.input.peek() &&
-      (tex.input.depth > depth || (tex.scope.depth > fence.depth && !tex.scope.unclosed))
-    )
-      step(tex);
+    while (tex.input.peek() && (tex.input.depth > depth || inArgument())) step(tex);
     const { macros } = tex.scope;
     tex.close(fence);
     tex.change({ macros });
@@ -173,7 +171,11 @@ function readCommand(formula: Formula): void {
   else if (!DEFINERS.has(name) && isMathCommand(`\\${name}`)) formula.add(`\\${name}`);
   else if (forText) tex.nested(() => borrow(formula, forText, name));
   else
-    formula.add((/limits$/.test(nextCommand(tex)) ? '\\mathop' : '') + greyInFormula(`\\${name}`));
+    formula.add(
+      (/limits$/.test(nextCommand(tex)) ? '\\mathop' : '') +
+        greyInFormula(`\\${name}`) +
+        (/[\w{]/.test(tex.input.peek()) ? '\\,' : ''),
+    );
 }
 
 function readOn(formula: Formula): void {
@@ -196,13 +198,26 @@ function readApart({ tex, shape }: Formula, source: string): string {
   return part.source;
 }
 
+/** A formula that passed a limit is given up whole, or its closing `$` would open another. */
+function skipRest({ input }: Interpreter, depth: number, closer: string): void {
+  const end = /^[$\\]/.test(closer) ? closer : `\\end{${closer}}`;
+  input.dropTo(depth);
+  const find = (text: string): number => (text.split(/\n[ \t]*\n/, 1)[0] ?? '').indexOf(end);
+  input.upTo(input.distanceTo(find, LONGEST), end.length);
+}
+
 /** Reads the formula whose opening was just read, and writes it. */
 export function readFormula(tex: Interpreter, shape: Shape): void {
   const formula = new Formula(tex, shape);
   tex.open({});
-  const own = tex.scope;
+  const [own, depth, isTyped] = [tex.scope, tex.input.depth, !tex.input.inExpansion];
   tex.inMath = true;
-  readOn(formula);
+  try {
+    readOn(formula);
+  } catch (error) {
+    if (isTyped) skipRest(tex, depth, shape.closer);
+    throw error;
+  }
   tex.inMath = false;
   const typed = formula.source;
   formula.endRow();

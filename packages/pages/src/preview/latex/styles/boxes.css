@@ -132,7 +132,8 @@
   border: 1px solid var(--soft-ink);
 }
 
-.tex-algorithm {
+.tex .tex-algorithm {
+  margin: 1.2em 0;
   border-block: 2px solid var(--ink);
 }
 

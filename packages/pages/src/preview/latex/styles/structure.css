@@ -112,8 +112,11 @@
   list-style: none;
 }
 
-.tex-list > :is(li, dd) {
+.tex-list > :is(li[data-number], li:has(> .tex-label), dt + dd) {
   min-height: 1.42em;
+}
+
+.tex-list > :is(li, dd) {
   margin: 0.4em 0;
 }
 

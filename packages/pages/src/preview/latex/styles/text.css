@@ -14,10 +14,23 @@
 
 /* A wide formula pushes its number along, where KaTeX would lay one over the other. */
 .tex .katex-display > .katex > .katex-html:has(> .katex-tag) {
-  box-sizing: border-box;
-  width: max-content;
-  min-width: 100%;
-  padding-right: 3em;
+  display: flex;
+  align-items: baseline;
+}
+
+.tex .katex-display > .katex > .katex-html::before,
+.tex .katex-display > .katex > .katex-html > .katex-tag {
+  position: static;
+  flex: 1 0 0;
+  text-align: right;
+}
+
+.tex .katex-display > .katex > .katex-html::before {
+  content: '';
+}
+
+.tex .katex-tag {
+  margin-left: 0.6em;
 }
 
 .tex a {
@@ -110,6 +123,10 @@
   flex-wrap: wrap;
   justify-content: space-between;
   column-gap: 0.5em;
+}
+
+.tex-spread > :nth-child(2):last-child {
+  margin-left: auto;
 }
 
 .tex-blank {
