@@ -175,4 +175,6 @@ test('the fox and the cards move, unless the system asks for less motion', async
   await page.emulateMedia({ reducedMotion: 'reduce' });
   expect(await animationsDuring(pin('Trip to Lisbon'))).toBe(0);
   expect(await animationsDuring(meetTheFox)).toBe(0);
+  const plus = button(page, 'Add').locator('> div');
+  await expect(plus).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fileNames, idOf, launch, textOf } from '../support/library';
 import { renderApp } from '../support/renderApp';
@@ -34,6 +34,15 @@ describe('the list', () => {
 
     await chooseAction('Oak', 'Unpin');
     expect(cardNames()).toEqual(['Elm', 'Ash', 'Oak']);
+  });
+
+  test('shows counts and excerpts after a restart without reading a note', async () => {
+    const first = await renderLibrary(TREES);
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    first.unmount();
+    const { storage } = await renderApp({ storage: first.storage.restart() });
+    expect(card('Oak')).toHaveTextContent(/All about Oak.*3 words/);
+    expect(storage.calls.filter(({ path }) => path.endsWith('.md'))).toEqual([]);
   });
 
   test('is narrowed by a chip, and says when nothing is left', async () => {

@@ -17,11 +17,11 @@ interface Presence {
 export function usePresence(visible: boolean): Presence {
   const { reduceMotion } = useTheme();
   const [lingering, setLingering] = useState(visible);
-  const progress = useSharedValue(reduceMotion ? 1 : 0);
+  const progress = useSharedValue(reduceMotion && visible ? 1 : 0);
   if (visible && !lingering) setLingering(true);
 
   useEffect(() => {
-    if (reduceMotion) progress.set(1);
+    if (reduceMotion) progress.set(visible ? 1 : 0);
     else if (visible) progress.set(withTiming(1, ARRIVE));
     else if (lingering) {
       progress.set(

@@ -1,6 +1,6 @@
 import { type ReactElement, type Ref, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AddEntries } from './AddEntries';
 import { Icon } from '../../components/Icon';
@@ -57,7 +57,9 @@ interface PlusProps {
 
 function Plus({ ref, label, progress, onPress }: PlusProps): ReactElement {
   const { colors } = useTheme();
-  const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${135 * progress.get()}deg` }] }));
+  const turn = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${interpolate(progress.get(), [0, 0.9, 1], [0, 150, 135])}deg` }],
+  }));
   return (
     <Tappable
       ref={ref}

@@ -32,7 +32,7 @@ export function ThemeCards(): ReactElement {
             style={[styles.card, { backgroundColor: chosen ? colors.button : colors.card }]}
           >
             <Icon name={theme} color={colors[ink]} size={22} />
-            <AppText variant="cardTitle" tone={ink} maxFontSizeMultiplier={1.5}>
+            <AppText variant="cardTitle" tone={ink} maxFontSizeMultiplier={1.3}>
               {label}
             </AppText>
           </Tappable>
