@@ -98,6 +98,15 @@ describe('a long note', () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
+  test('folds a details element once its end tag is typed far below', () => {
+    const note = openNote(text);
+    expect(charactersLexed(() => note.replace(0, 0, '<details>\n\n'))).toBeLessThan(20_000);
+    const end = note.text().indexOf('\n## ', 20_000);
+    expect(note.content.blockAt(end).from).toBeGreaterThan(0);
+    note.replace(end, end, '\n</details>\n');
+    expect(note.content.blockAt(end).from).toBe(0);
+  });
+
   test('ends up right after jumps and edits in parts that were not read yet', () => {
     const random = createRandom(7);
     const note = openNote(text);

@@ -1,8 +1,9 @@
 import type { Text } from '@codemirror/state';
 
-import { MAX_REACH, readSegments } from './readSegments';
+import { readSegments } from './readSegments';
 import { type Carry, NOTE_START, sameCarry, sameData, type Segment } from './segment';
 import { type Placed, SpanList } from './SpanList';
+import { MAX_REACH } from './units';
 import type { EditedSpan } from '../../format';
 
 /** The most that is read at once to reach a position. Beyond it, reading starts at a guess. */
