@@ -1,5 +1,5 @@
-import { openDocument } from './document/openDocument';
 import type { Format } from '../format';
+import { openDocument } from './document/openDocument';
 import './styles/text.css';
 import './styles/structure.css';
 import './styles/boxes.css';

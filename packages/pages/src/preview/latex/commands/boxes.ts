@@ -1,4 +1,5 @@
 import { readTone, toneOf } from './colors';
+import { numberWithin, theCommand } from './counters';
 import { defineEnvironment, readCommandName, readSignature } from './definitions';
 import { readArguments } from '../engine/arguments';
 import { readName } from '../engine/expansion';
@@ -8,7 +9,6 @@ import type { Interpreter } from '../engine/interpreter';
 import { box, type Opening } from '../engine/state';
 import type { Style } from '../engine/style';
 import { keyValues } from '../engine/syntax';
-import { numberWithin, theCommand } from './counters';
 
 function aligned({ scope }: Interpreter, align: Style['align']): Opening {
   return { box: box('div', `tex-${align || 'left'}`), style: { ...scope.style, align } };

@@ -31,7 +31,11 @@ export const equations: Family = {
     '(': (tex) => delimited(tex, '\\)'),
     '[': (tex) => delimited(tex, '\\]'),
     ensuremath: rewrite('m', '\\begin@{math}#1\\end@{math}'),
-    boxed: rewrite('m', '\\ensuremath{\\boxed{#1}}'),
+    ...each('boxed ce pu nicefrac sfrac', (tex, name) =>
+      tex.insert(
+        `\\ensuremath{\\${name}{${readArguments(tex.input, name.endsWith('frac') ? 'mm' : 'm').join('}{')}}}`,
+      ),
+    ),
   },
   environments: {
     ...each('equation dmath', displayed('once')),

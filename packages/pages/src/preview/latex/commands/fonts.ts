@@ -75,9 +75,9 @@ export const fonts: Family = {
     newthought: withArgument({ caps: 'small-caps' }),
     textsuperscript: script('sup'),
     textsubscript: script('sub'),
-    ...each('centering Centering', declaration({ align: 'center' })),
-    ...each('raggedright RaggedRight', declaration({ align: 'left' })),
-    ...each('raggedleft RaggedLeft', declaration({ align: 'right' })),
+    ...each('centering Centering center', declaration({ align: 'center' })),
+    ...each('raggedright RaggedRight flushleft', declaration({ align: 'left' })),
+    ...each('raggedleft RaggedLeft flushright', declaration({ align: 'right' })),
     ...each('justifying justify', declaration({ align: '' })),
   },
   math: {

@@ -1,12 +1,12 @@
-import { Overflow, TEX_LIMITS } from '../engine/limits';
-import { readArguments } from '../engine/arguments';
 import { closeHalfTyped } from './characters';
 import { count, nextNumber, setCount, setTarget } from './counters';
 import { skipOverlay } from './environments';
 import { escapeHtml } from '../../markup';
+import { readArguments } from '../engine/arguments';
 import { plainText, readName } from '../engine/expansion';
 import { type Command, each, type Family, macro, mapped, rewrite } from '../engine/family';
 import type { Interpreter } from '../engine/interpreter';
+import { Overflow, TEX_LIMITS } from '../engine/limits';
 import { blankFor } from '../engine/marks';
 
 const LEVELS = {

@@ -1,6 +1,6 @@
-import { splitAt } from '../engine/syntax';
 import { each, type Expander, type Family, macro, mapped, pairs, words } from '../engine/family';
 import type { Interpreter } from '../engine/interpreter';
+import { splitAt } from '../engine/syntax';
 
 const CLOSERS = pairs('(=) [=] |=|');
 

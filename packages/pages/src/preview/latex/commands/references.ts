@@ -1,7 +1,6 @@
 import { count, nextNumber } from './counters';
 import { readVerbatim } from './verbatim';
 import { escapeHtml } from '../../markup';
-import { idOf } from '../document/catalogue';
 import { expanded, readName } from '../engine/expansion';
 import {
   type Command,
@@ -14,7 +13,7 @@ import {
 } from '../engine/family';
 import { linkHtml } from '../engine/html';
 import type { Interpreter } from '../engine/interpreter';
-import { blankFor, type ReferenceForm } from '../engine/marks';
+import { blankFor, idOf, type ReferenceForm } from '../engine/marks';
 import { commaList, literal } from '../engine/syntax';
 
 const FORMS: Record<string, ReferenceForm> = {

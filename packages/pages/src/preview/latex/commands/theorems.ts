@@ -160,7 +160,8 @@ export const theorems: Family = {
       declare(tex, `${name}*`, { title, counter: '', style: 'definition' }, 'om', '[#2]');
     },
     newtheoremstyle: rewrite('mmmmmmmmm', ''),
-    qed: (tex) => tex.inline(END_OF_PROOF),
+    proof: rewrite('O{\\proofname}', '\\par\\textit{#1.} '),
+    ...each('qed endproof', (tex) => tex.inline(END_OF_PROOF)),
     qedsymbol: (tex) => tex.text('□'),
   },
   environments: {

@@ -1,7 +1,7 @@
-import { type Catalogue, idOf } from './catalogue';
+import type { Catalogue } from './catalogue';
 import { escapeHtml } from '../../markup';
 import { linkHtml, textOf } from '../engine/html';
-import { fillBlanks, type Question, withoutBlanks } from '../engine/marks';
+import { fillBlanks, idOf, type Question, withoutBlanks } from '../engine/marks';
 import { textInFormula } from '../formulas/text';
 
 type Asking<Kind> = Extract<Question, { kind: Kind }>;

@@ -1,8 +1,8 @@
 import { citedWorks, type Work } from './bibliography';
 import type { Passage } from './passages';
 import { shareOfPiece } from './shares';
-import type { Mark } from '../engine/marks';
-import type { Target } from '../engine/state';
+import { idOf, type Mark } from '../engine/marks';
+import { isSame, type Target } from '../engine/state';
 
 type Heading = Omit<Extract<Mark, { kind: 'heading' }>, 'at'> & { readonly id: string };
 
@@ -17,9 +17,19 @@ export interface Catalogue {
   readonly positions: ReadonlyMap<string, number>;
 }
 
-/** An id that is safe in an address and in a formula, whatever the key holds. */
-export function idOf(kind: Mark['kind'], key: string): string {
-  return `${kind}-${key.replace(/[^a-zA-Z\d:-]/g, (unit) => `.${unit.charCodeAt(0)}.`)}`;
+export function marksOf(passages: readonly Passage[]): Mark[] {
+  const all: Mark[] = [];
+  for (const { pieces } of passages) {
+    for (const { marks } of pieces) for (const mark of marks) all.push(mark);
+  }
+  return all;
+}
+
+/** Whether they differ in nothing but their positions. */
+export function areSameMarks(a: readonly Mark[], b: readonly Mark[]): boolean {
+  const matches = (mark: Mark, nth: number): boolean =>
+    mark === b[nth] || isSame({ ...mark, at: 0 }, { ...b[nth], at: 0 });
+  return a.length === b.length && a.every(matches);
 }
 
 function placedMarks(passage: Passage): { mark: Mark; position: number }[] {

@@ -1,12 +1,13 @@
 import { createPacer } from '@foxleaf/core/async/pacing';
 
 import { answered } from './answers';
-import { type Catalogue, catalogueOf } from './catalogue';
+import { areSameMarks, type Catalogue, catalogueOf, marksOf } from './catalogue';
 import { createLinkedFiles } from './linkedFiles';
 import { Passages } from './passages';
 import { shareAt } from './shares';
 import type { Format } from '../../format';
 import { textOf } from '../engine/html';
+import type { Mark } from '../engine/marks';
 
 const SLICE_MS = 6;
 /** The rest of the document waits this long after a key, and for the first screen. */
@@ -18,11 +19,14 @@ const SHORT_NOTE = 4000;
 export const openDocument: Format = (source, host) => {
   let catalogue: Catalogue | null = null;
   let isCatalogueStale = true;
+  /** The marks at the last refresh. Most keys change none, and then nothing else needs redoing. */
+  let shownMarks: readonly Mark[] | null = null;
   let isClosed = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const files = createLinkedFiles(host, (reference) => {
     passages.forget((passage) => passage.files.includes(reference));
+    shownMarks = null;
     settleAfter(0);
   });
   const passages = new Passages(source, files.read);
@@ -43,6 +47,9 @@ export const openDocument: Format = (source, host) => {
     const deadline = performance.now() + SLICE_MS;
     while (!passages.isComplete && performance.now() < deadline) passages.advance();
     if (!passages.isComplete) return settleAfter(0);
+    const marks = marksOf(passages.all());
+    if (shownMarks && areSameMarks(shownMarks, marks)) return;
+    shownMarks = marks;
     currentCatalogue();
     host.refresh();
   }

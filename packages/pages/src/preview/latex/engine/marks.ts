@@ -68,3 +68,8 @@ export function fillBlanks(html: string, answer: (question: Question) => string)
 export function withoutBlanks(text: string): string {
   return text.replace(BLANK, '');
 }
+
+/** An id that is safe in an address and in a formula, whatever the key holds. */
+export function idOf(kind: Mark['kind'], key: string): string {
+  return `${kind}-${key.replace(/[^a-zA-Z\d:-]/g, (unit) => `.${unit.charCodeAt(0)}.`)}`;
+}

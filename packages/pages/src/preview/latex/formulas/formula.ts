@@ -1,9 +1,9 @@
+import { textInFormula } from './text';
+import { escapeHtml, formulaHtml } from '../../markup';
 import { nextNumber, setTarget } from '../commands/counters';
 import { addLabel } from '../commands/references';
 import { plainText } from '../engine/expansion';
 import type { Interpreter } from '../engine/interpreter';
-import { textInFormula } from './text';
-import { escapeHtml, formulaHtml } from '../../markup';
 import { withoutBlanks } from '../engine/marks';
 
 export interface Shape {

@@ -12,27 +12,6 @@
   text-transform: none;
 }
 
-/* A wide formula pushes its number along, where KaTeX would lay one over the other. */
-.tex .katex-display > .katex > .katex-html:has(> .katex-tag) {
-  display: flex;
-  align-items: baseline;
-}
-
-.tex .katex-display > .katex > .katex-html::before,
-.tex .katex-display > .katex > .katex-html > .katex-tag {
-  position: static;
-  flex: 1 0 0;
-  text-align: right;
-}
-
-.tex .katex-display > .katex > .katex-html::before {
-  content: '';
-}
-
-.tex .katex-tag {
-  margin-left: 0.6em;
-}
-
 .tex a {
   text-decoration: none;
 }
