@@ -98,8 +98,9 @@ export class Catalogue {
     void this.load();
     const succeeds = (task: Promise<void>) => task.then(() => true).catch(() => false);
     return this.inTurn(async () => {
+      const pace = createPacer();
       const placed = await succeeds(this.shards.write());
-      const listed = await succeeds(this.keys.write(this.library.items(), this.entries));
+      const listed = await succeeds(this.keys.write(this.library.items(), this.entries, pace));
       await succeeds(this.sweep());
       return placed && listed;
     });

@@ -42,6 +42,7 @@ export class EntryKeys {
   async write(
     items: readonly Item[],
     entries: ReadonlyMap<string, SearchIndexEntry>,
+    pace: Pace,
   ): Promise<void> {
     const parts = Array.from({ length: PARTS + 1 }, (): SearchIndexEntry[] => []);
     items.forEach(({ id }, row) => {
@@ -53,6 +54,7 @@ export class EntryKeys {
       if (wanted.length === 0) await this.store.remove(keyOf(part));
       else await this.store.set(keyOf(part), JSON.stringify({ version: VERSION, entries: wanted }));
       this.stored[part] = wanted;
+      await pace();
     }
   }
 

@@ -93,10 +93,11 @@ export class Query {
       if (!(await this.step())) return;
       const bytes = await this.catalogue.shards.read(shard);
       for (const { item, entry } of members) {
+        await this.pace();
         const content = this.catalogue.contentFrom(bytes, entry);
+        await this.pace();
         if (content) this.scan(item, content);
         else this.unindexed.push(item);
-        await this.pace();
       }
     }
   }
