@@ -2,10 +2,11 @@
 import fc from 'fast-check';
 
 import { mark, readText, unmark } from '../../../packages/pages/src/preview/find/marks';
+import { parseInert } from '../../../packages/pages/src/preview/render/inert';
 import { patchChildren } from '../../../packages/pages/src/preview/render/patch';
 import { createPictureSource } from '../../../packages/pages/src/preview/render/pictures';
 import { RecentCache } from '../../../packages/pages/src/preview/render/recentCache';
-import { parseInert, sanitise } from '../../../packages/pages/src/preview/render/sanitise';
+import { sanitise } from '../../../packages/pages/src/preview/render/sanitise';
 import { joinSpans } from '../../../packages/pages/src/preview/view/edits';
 import { Strip } from '../../../packages/pages/src/preview/view/strip';
 

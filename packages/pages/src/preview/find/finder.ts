@@ -4,7 +4,7 @@ import { findMatches } from '@foxleaf/core/text/fold';
 import { mark, readText, unmark } from './marks';
 import type { FindStatus } from '../../protocol/document';
 import type { Block, BlockDocument, EditedSpan } from '../format';
-import { parseInert } from '../render/sanitise';
+import { parseInert } from '../render/inert';
 import { movedBy } from '../view/edits';
 import type { Strip } from '../view/strip';
 

@@ -1,5 +1,5 @@
+import { parseInert } from './inert';
 import { create, frameFor, type Piece } from './piece';
-import { parseInert } from './sanitise';
 import { highlightedHtml } from '../../editor/highlight';
 import type { BlockDocument } from '../format';
 

@@ -1,5 +1,7 @@
 import createPurifier from 'dompurify';
 
+import { parseInert } from './inert';
+
 const words = (list: string): string[] => list.trim().split(/\s+/);
 
 const TAGS = words(`
@@ -30,9 +32,6 @@ const SAFE_PROPERTY = new RegExp(
 
 /** What the purifier puts before every `id` and `name`. */
 export const ANCHOR_PREFIX = 'user-content-';
-
-// A document with no window: nothing parsed into it runs or loads.
-const inert = document.createElement('template').content.ownerDocument;
 
 const purifier = createPurifier(window);
 purifier.setConfig({
@@ -67,21 +66,10 @@ function narrow(element: HTMLElement): void {
   if (element.matches('input:not([type="checkbox"])')) element.remove();
 }
 
-/** Not a guard: Chromium logs a policy error for an event attribute, even in an inert document. */
-function withoutHandlers(html: string): string {
-  if (!/\bon[a-z]{3,30}\s*=/i.test(html)) return html;
-  return html.replace(/<[a-z][^<>]*/gi, (tag) =>
-    tag.replace(
-      /("[^"]*"|'[^']*')|(?<=[\s"'/])on(?=[a-z]{3,30}\s*=)/gi,
-      (_, value?: string) => value ?? 'no-',
-    ),
-  );
-}
-
 /** As a picture, an inline drawing can run nothing, load nothing and style only itself. */
 function asPicture(drawing: Element): void {
   const svg = new XMLSerializer().serializeToString(drawing).replace(/\p{Cs}/gu, '');
-  const picture = inert.createElement('img');
+  const picture = drawing.ownerDocument.createElement('img');
   picture.alt = drawing.querySelector('title')?.textContent ?? '';
   picture.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
   drawing.replaceWith(picture);
@@ -89,20 +77,15 @@ function asPicture(drawing: Element): void {
 
 /** The purifier would drop a whole paragraph that holds both a comment and the text `<b`. */
 function dropComments(root: HTMLElement): void {
-  const comments = inert.createNodeIterator(root, NodeFilter.SHOW_COMMENT);
+  const comments = root.ownerDocument.createNodeIterator(root, NodeFilter.SHOW_COMMENT);
   for (let comment; (comment = comments.nextNode());) (comment as Comment).remove();
-}
-
-/** Unsanitised, so only for reading its text. */
-export function parseInert(html: string): HTMLElement {
-  return Object.assign(inert.createElement('div'), { innerHTML: withoutHandlers(html) });
 }
 
 /** The result is still inert. Its pictures keep their `src`, and must be resolved before use. */
 export function sanitise(html: string): HTMLElement {
   const root = parseInert(html);
   root.querySelectorAll('svg:not(svg svg)').forEach(asPicture);
-  dropComments(root);
+  if (/<[!?]/.test(html)) dropComments(root);
   purifier.sanitize(root);
   root.querySelectorAll<HTMLElement>('[class], [style], font, input').forEach(narrow);
   return root;
