@@ -1,14 +1,10 @@
-import { addFile, idOf, save, stage } from '../../support/library';
-
-const stageAll = async (library) => [
-  await stage(library, { id: idOf(library, 'Ash'), name: 'Ash' }, 'ash, as it once was'),
-  await stage(library, { id: 'another-elm', name: 'Elm' }, 'another elm'),
-  await stage(library, { name: 'Fir', pinned: true, pinnedAt: 5 }, 'fir'),
-];
+import { backUp, restoreFrom } from '../../support/backup';
+import { addFile, idOf, save } from '../../support/library';
 
 /**
  * What the sweeps interrupt. Each action gets `{ storage, library, drafts }` holding the notes Ash
- * and Elm and the import map.pdf. It must make its whole change, or throw and make none.
+ * and Elm and the import map.pdf. It must make its whole change, or throw and make none. It also gets
+ * `earlier`, a backup with another Ash, another Elm and a Fir, and an empty `folder`.
  */
 export const ACTIONS = {
   create: ({ library }) => library.createNote('latex'),
@@ -19,7 +15,7 @@ export const ACTIONS = {
   delete: ({ library }) => library.delete(idOf(library, 'Elm')),
   import: ({ library }) => addFile(library, 'LICENSE', 'free to use'),
   settings: ({ library }) => library.changeSettings({ theme: 'dark' }),
-  merge: async ({ library }) => library.merge(await stageAll(library)),
-  replace: async ({ library }) =>
-    library.replace(await stageAll(library), { theme: 'light', fontSize: 12, wpm: 90 }),
+  backup: ({ library, drafts, folder }) => backUp(library, { drafts, folder }),
+  merge: ({ library, earlier }) => restoreFrom(library, earlier, 'merge'),
+  replace: ({ library, earlier }) => restoreFrom(library, earlier, 'replace'),
 };

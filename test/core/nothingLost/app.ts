@@ -19,6 +19,12 @@ export function contentsOf({ library, storage }) {
   return { items, settings: library.settings() };
 }
 
+/** The same for a model. */
+export function contentsIn({ items, settings }) {
+  const entries = [...items.values()].map(({ fileName, ...rest }) => [fileName, rest]);
+  return { items: Object.fromEntries(entries), settings };
+}
+
 /** Starts the app on what a killed one left, and checks that no temporary file outlives that. */
 export async function nextLaunch(storage) {
   const app = await startApp(storage.clone());

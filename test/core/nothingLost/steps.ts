@@ -1,9 +1,9 @@
 import { fileNameOf } from '@foxleaf/core/items/item';
 
-import { nextLaunch } from './app';
-import { addFile, save, stage } from '../../support/library';
-
-const note = (name, text) => ({ fileName: `${name}.md`, text, pinned: false });
+import { contentsIn, contentsOf, nextLaunch, startApp } from './app';
+import { backUp, restoreFrom } from '../../support/backup';
+import { addFile, save } from '../../support/library';
+import { MemoryStorage } from '../../support/memoryStorage';
 
 function remember({ model }, item, text) {
   model.items.set(item.id, { fileName: fileNameOf(item), text, pinned: false });
@@ -17,25 +17,37 @@ async function typeInto({ app, id, word }) {
   return draft;
 }
 
-const stageTwo = ({ app: { library }, id, word }) =>
-  Promise.all([
-    stage(library, { id, name: `old ${word}` }, 'restored'),
-    stage(library, { name: word }, word),
-  ]);
+const copyOf = ({ items, settings }) => ({
+  items: new Map([...items].map(([id, entry]) => [id, { ...entry }])),
+  settings,
+});
 
-const duringSnapshot = (name) => async (world) => {
-  const expected = new Map([...world.model.items].map(([id, { text }]) => [id, text]));
-  const snapshot = await world.app.library.snapshot();
-  const read = (start, length) =>
-    Promise.all(snapshot.items.map(({ id }) => snapshot.read(id, { start, length })));
-  const heads = await read(0, 2);
-  await STEPS[name](world);
-  await world.app.library.flush();
-  const tails = await read(2, 1000);
-  const textAt = (index) => Buffer.concat([heads[index], tails[index]]).toString();
-  expect(new Map(snapshot.items.map(({ id }, index) => [id, textAt(index)]))).toEqual(expected);
-  await snapshot.release();
+/** Runs `job`, and the named step while the job's first such storage call waits. */
+async function interrupted(world, method, job, name) {
+  const { storage } = world.app;
+  const call = storage[method];
+  let step;
+  storage[method] = async (...parameters) => {
+    storage[method] = call;
+    await (step = STEPS[name](world).then(world.app.library.flush));
+    return call(...parameters);
+  };
+  await job();
+  await expect(step).resolves.toBeUndefined();
+}
+
+/** The step comes after the files have been measured, and before they are read. */
+const duringBackup = (name) => async (world) => {
+  await interrupted(world, 'freeSpace', () => STEPS.backup(world), name);
+  const elsewhere = await startApp(new MemoryStorage());
+  await restoreFrom(elsewhere.library, world.backup.bytes, 'replace');
+  expect(contentsOf(elsewhere)).toEqual(contentsIn(world.backup.model));
 };
+
+async function restore(world, mode) {
+  await restoreFrom(world.app.library, world.backup.bytes, mode);
+  return copyOf(world.backup.model);
+}
 
 const together =
   (...names) =>
@@ -44,7 +56,8 @@ const together =
 
 /**
  * What the model-based test interleaves. Each step acts on `app`, and does the same to `model`:
- * `{ items: Map<id, { fileName, text, pinned }>, settings }`. `id` is some item; `word` is unique.
+ * `{ items: Map<id, { fileName, text, pinned }>, settings }`. `id` is some item; `word` is unique;
+ * `backup` is the latest one, with the model of its moment.
  */
 export const STEPS = {
   create: async (world) => remember(world, await world.app.library.createNote('markdown'), ''),
@@ -82,16 +95,18 @@ export const STEPS = {
     model.settings = { ...model.settings, wpm: model.settings.wpm + 10 };
     await app.library.changeSettings({ wpm: model.settings.wpm });
   },
+  async backup(world) {
+    const model = copyOf(world.model);
+    const { bytes } = await backUp(world.app.library, { drafts: world.app.drafts });
+    world.backup = { model, bytes };
+  },
   async merge(world) {
-    await world.app.library.merge(await stageTwo(world));
-    world.model.items.set(world.word, note(world.word, world.word));
+    for (const [id, entry] of (await restore(world, 'merge')).items) {
+      const fileName = fileNameOf(world.app.library.item(id));
+      if (!world.model.items.has(id)) world.model.items.set(id, { ...entry, fileName });
+    }
   },
-  async replace(world) {
-    const { app, model, id, word } = world;
-    model.settings = { theme: 'dark', fontSize: 13, wpm: 120 };
-    await app.library.replace(await stageTwo(world), model.settings);
-    model.items = new Map().set(id, note(`old ${word}`, 'restored')).set(word, note(word, word));
-  },
+  replace: async (world) => void (world.model = await restore(world, 'replace')),
   async kill(world) {
     world.app = await nextLaunch(world.app.storage.restart());
   },
@@ -101,11 +116,18 @@ export const STEPS = {
     await STEPS.kill(world);
   },
 
-  'save during a snapshot': duringSnapshot('save'),
-  'delete during a snapshot': duringSnapshot('delete'),
-  'replace during a snapshot': duringSnapshot('replace'),
+  'save during a backup': duringBackup('save'),
+  'delete during a backup': duringBackup('delete'),
+  'replace during a backup': duringBackup('replace'),
+  'save during a merge': (world) => interrupted(world, 'stat', () => STEPS.merge(world), 'save'),
   'delete during an import': together('import', 'delete', 'import'),
   'save during a rename, a pin and a new note': together('rename', 'save', 'pin', 'create'),
+  async 'backup with an editor open'(world) {
+    await typeInto(world);
+    world.model.items.get(world.id).text += world.word;
+    await STEPS.backup(world);
+    await STEPS.replace(world);
+  },
   async 'merge with an editor open'(world) {
     await typeInto(world);
     await STEPS.merge(world);

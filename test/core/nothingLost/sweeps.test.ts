@@ -1,13 +1,18 @@
+import { fileNameOf } from '@foxleaf/core/items/item';
+
 import { ACTIONS } from './actions';
 import { contentsOf, nextLaunch, startApp } from './app';
-import { addFile, addNote, PLATFORMS } from '../../support/library';
+import { backUp, pickedFolder, restoreFrom } from '../../support/backup';
+import { addFile, addNote, idOf, PLATFORMS, save } from '../../support/library';
 import { MemoryStorage } from '../../support/memoryStorage';
 
-jest.useFakeTimers();
+// jszip starts and ends its stream with this.
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 
 describe.each(PLATFORMS)('on %s', (_, atomicCall) => {
   let stored;
   let before;
+  let earlier;
 
   beforeAll(async () => {
     const app = await startApp(new MemoryStorage({ atomicCall }));
@@ -18,16 +23,25 @@ describe.each(PLATFORMS)('on %s', (_, atomicCall) => {
     await app.library.flush();
     stored = app.storage.restart();
     before = contentsOf(app);
+
+    const { library } = await startApp(stored.clone());
+    await save(library, idOf(library, 'Ash'), 'ash, as it once was');
+    await library.delete(idOf(library, 'Elm'));
+    await addNote(library, 'Elm', 'another elm');
+    await library.setPinned((await addNote(library, 'Fir', '')).id, true);
+    await library.changeSettings({ theme: 'light' });
+    earlier = (await backUp(library)).bytes;
   });
 
-  async function attempt(action, sabotage = () => {}) {
-    const app = await startApp(stored.clone());
+  async function attempt(action, sabotage = () => {}, from = stored) {
+    const app = await startApp(from.clone());
+    const folder = pickedFolder(app.storage);
     const start = app.storage.calls.length;
     sabotage(app.storage);
-    const [{ status }] = await Promise.allSettled([action(app)]);
+    const [{ status, value }] = await Promise.allSettled([action({ ...app, earlier, folder })]);
     const succeeded = status === 'fulfilled' && !app.storage.stopped;
     await app.library.flush();
-    return { app, succeeded, calls: app.storage.calls.length - start };
+    return { app, folder, value, succeeded, calls: app.storage.calls.length - start };
   }
 
   describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
@@ -68,6 +82,32 @@ describe.each(PLATFORMS)('on %s', (_, atomicCall) => {
         expect(lost).toContainEqual([]);
       }
     });
+  });
+
+  test('a backup restores whole and names what it lacks, or is not there at all', async () => {
+    const { calls } = await attempt(ACTIONS.backup);
+    for (let n = 1; n <= calls; n++) {
+      const { folder, value: backup } = await attempt(ACTIONS.backup, (storage) =>
+        storage.failAt(n),
+      );
+      expect(folder.files.size).toBe(backup ? 1 : 0);
+      if (!backup) continue;
+      const elsewhere = await startApp(new MemoryStorage());
+      await restoreFrom(elsewhere.library, backup.bytes, 'replace');
+      const items = { ...before.items };
+      for (const item of backup.unreadable) delete items[fileNameOf(item)];
+      expect(contentsOf(elsewhere)).toEqual({ ...before, items });
+    }
+  });
+
+  test.each(['merge', 'replace'])('on a new phone, %s is all or nothing too', async (mode) => {
+    const blank = new MemoryStorage({ atomicCall });
+    const { app, calls } = await attempt(ACTIONS[mode], undefined, blank);
+    const outcomes = [contentsOf(await nextLaunch(blank)), contentsOf(app)];
+    for (let n = 1; n <= calls; n++) {
+      const killed = await attempt(ACTIONS[mode], (storage) => storage.stopAt(n), blank);
+      expect(outcomes).toContainEqual(contentsOf(await nextLaunch(killed.app.storage)));
+    }
   });
 
   test.each(['kept', 'lost'])('a launch may fail at any call, with the store %s', async (store) => {

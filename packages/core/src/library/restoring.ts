@@ -120,14 +120,23 @@ export function restoringCalls(
     return outcome;
   }
 
+  /** With no stored list, as on a new phone, a launch would take half a restore for a lost library. */
+  async function storeEmptyList(): Promise<void> {
+    if (shelf.list.ordered.length === 0) await writer.commit(() => writer.writeLater());
+  }
+
   return {
-    merge: (staged) =>
-      writer
-        .commit((batch) => merge(staged, batch))
-        .catch(async (error) => {
-          throw await explainFailedWrite(storage, error);
-        }),
-    replace: (staged, settings) =>
-      writer.exclusively(() => replace(staged, settingsSchema.parse(settings))),
+    async merge(staged) {
+      await storeEmptyList();
+      try {
+        return await writer.commit((batch) => merge(staged, batch));
+      } catch (error) {
+        throw await explainFailedWrite(storage, error);
+      }
+    },
+    async replace(staged, settings) {
+      await storeEmptyList();
+      return writer.exclusively(() => replace(staged, settingsSchema.parse(settings)));
+    },
   };
 }
