@@ -41,8 +41,7 @@ export function cancelRestore(): void {
   if (run.step === 'working' && !run.backup) show(IDLE);
 }
 
-/** A Replace that went on out of sight would wipe whatever the user wrote meanwhile. */
-function leave(): void {
+function startOver(): void {
   cancelRestore();
   const { run } = useRestoreStore.getState();
   if (run.step === 'preview') void run.backup.close();
@@ -51,7 +50,8 @@ function leave(): void {
 
 export function connectRestoreStore(): Unsubscribe {
   show(IDLE);
-  const undo = [whenLeaving('Restore', leave), leave];
+  // A Replace that went on out of sight would wipe whatever the user wrote meanwhile.
+  const undo = [whenLeaving('Restore', startOver), startOver];
   return () => undo.forEach((step) => step());
 }
 
@@ -60,6 +60,7 @@ export async function chooseBackupFile(): Promise<void> {
   const pick = () => device.pickers.files('backup');
   const [file] = (await attempt(pick, "Couldn't get that file. Try again.")) ?? [];
   if (!file) return;
+  startOver();
   try {
     const backup = await inspectBackup(library, file, startWatching());
     if (backup) show({ step: 'preview', backup });

@@ -4,6 +4,8 @@ export const CHUNK_BYTES = 256 * 1024;
 export type ByteSink = (chunk: Uint8Array) => void | Promise<void>;
 
 export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
+  const [first] = pieces;
+  if (first && pieces.length === 1 && first.length === first.buffer.byteLength) return first;
   const joined = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));
   let offset = 0;
   for (const piece of pieces) {

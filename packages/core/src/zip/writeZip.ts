@@ -4,6 +4,7 @@ import JSZip from 'jszip';
 
 import { type ByteSink, CHUNK_BYTES, Gatherer } from './chunks';
 import type { ByteSource } from './source';
+import { createPacer } from '../async/pacing';
 
 /** A local header, a data descriptor and a directory record, without their names. */
 const ENTRY_BYTES = 30 + 16 + 46;
@@ -70,11 +71,13 @@ export async function writeZip(inputs: readonly ZipInput[], sink: ByteSink): Pro
       step();
     });
 
+  const pace = createPacer();
   const zip = new JSZip();
   const onWanted = (feed: Feed): void => want(feed);
   for (const input of inputs) {
     const stream = new Feed(input, onWanted) as unknown as NodeJS.ReadableStream;
     zip.file(input.name, stream, { date: wallClock(input.modifiedAt), createFolders: false });
+    await pace();
   }
 
   const output = new Gatherer(sink);

@@ -17,7 +17,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { backUpNow, cancelBackup, useBackupStore } from '../../stores/backupStore';
 import { useLibraryStore } from '../../stores/libraryStore';
-import { COLUMN_WIDTH, space } from '../../theme/metrics';
+import { space } from '../../theme/metrics';
 
 export function BackupScreen(): ReactElement {
   const run = useBackupStore((state) => state.run);
@@ -49,43 +49,35 @@ function Overview({ progress }: { readonly progress?: Progress }): ReactElement 
   const items = useLibraryStore((library) => library.items);
   const lastBackupAt = useBackupStore((state) => state.lastBackupAt);
   return (
-    <>
-      <Column>
-        <SectionLabel>In your library</SectionLabel>
-        <FigureTiles items={items} />
-
-        <SectionLabel>Keeping it safe</SectionLabel>
-        <Group>
-          <Row
-            icon="calendar"
-            label="Last backup"
-            detail={lastBackupAt === null ? 'None yet' : momentLabel(lastBackupAt)}
-          />
-          <Row
-            icon="offline"
-            label="The only backup there is"
-            detail="Foxleaf has no cloud, and your phone's own backup leaves it out. Pick a synced folder, or copy the zip off this device."
-          />
-          <Row
-            icon="folder"
-            label="One zip that opens anywhere"
-            detail="It holds every note and file under its own name. Earlier backups are never overwritten."
-          />
-        </Group>
-      </Column>
-      <View style={styles.footer}>
+    <Column>
+      <SectionLabel>In your library</SectionLabel>
+      <FigureTiles items={items} />
+      <View style={styles.action}>
         {progress ? <JobCard progress={progress} onCancel={cancelBackup} /> : <BackUpButton />}
       </View>
-    </>
+
+      <SectionLabel>Keeping it safe</SectionLabel>
+      <Group>
+        <Row
+          icon="calendar"
+          label="Last backup"
+          detail={lastBackupAt === null ? 'None yet' : momentLabel(lastBackupAt)}
+        />
+        <Row
+          icon="offline"
+          label="The only backup there is"
+          detail="Foxleaf has no cloud, and your phone's own backup leaves it out. Pick a synced folder, or copy the zip off this device."
+        />
+        <Row
+          icon="folder"
+          label="One zip that opens anywhere"
+          detail="It holds every note and file under its own name. Earlier backups are never overwritten."
+        />
+      </Group>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    padding: space.md,
-    paddingTop: space.sm,
-  },
+  action: { marginTop: space.md, marginBottom: space.sm },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { compareWithLibrary } from '@foxleaf/core/backup/comparison';
 import type { OpenBackup } from '@foxleaf/core/backup/inspectBackup';
@@ -8,13 +9,16 @@ import { countLabel } from '@foxleaf/core/text/labels';
 
 import { ArchiveCard } from './ArchiveCard';
 import { FigureTiles } from './FigureTiles';
+import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { Group } from '../../components/Group';
 import { Row } from '../../components/Row';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useIsShort } from '../../hooks/useIsShort';
 import { confirm, type Confirmation } from '../../stores/dialogStore';
 import { useLibraryStore } from '../../stores/libraryStore';
-import { restore } from '../../stores/restoreStore';
+import { chooseBackupFile, restore } from '../../stores/restoreStore';
+import { space } from '../../theme/metrics';
 
 function questionFor(mode: RestoreMode, { manifest }: OpenBackup): Confirmation {
   const current = useLibraryStore.getState().items;
@@ -46,6 +50,7 @@ interface RestorePreviewProps {
 
 export function RestorePreview({ backup, job }: RestorePreviewProps): ReactElement {
   const { items, createdAt } = backup.manifest;
+  const sideways = useIsShort();
   const start = async (mode: RestoreMode): Promise<void> => {
     if (await confirm(questionFor(mode, backup))) await restore(mode);
   };
@@ -56,9 +61,11 @@ export function RestorePreview({ backup, job }: RestorePreviewProps): ReactEleme
         title={`${countLabel(items.length, 'item')} · ${momentLabel(createdAt)}`}
         fileName={backup.fileName}
       />
-
-      <SectionLabel>What it holds</SectionLabel>
-      <FigureTiles items={items} />
+      {!sideways && (
+        <View style={styles.spaced}>
+          <FigureTiles items={items} />
+        </View>
+      )}
 
       <SectionLabel>{job ? 'Restoring' : 'How to restore it'}</SectionLabel>
       {job || (
@@ -77,6 +84,18 @@ export function RestorePreview({ backup, job }: RestorePreviewProps): ReactEleme
           />
         </Group>
       )}
+      {!job && (
+        <Button
+          label="Choose another file"
+          variant="plain"
+          onPress={chooseBackupFile}
+          style={styles.spaced}
+        />
+      )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  spaced: { marginTop: space.sm },
+});
