@@ -10,7 +10,7 @@ const ownDirection = Decoration.line({ attributes: { dir: 'auto' } });
 /** A line runs the way its first letter does. Lines with no right-to-left letter need no mark. */
 export const directionPerLine: Extension = [
   EditorView.perLineTextDirection.of(true),
-  decorateVisible(({ state }, from, to) =>
+  decorateVisible((state, from, to) =>
     Array.from(state.sliceDoc(from, to).matchAll(FROM_RIGHT_TO_LEFT_LETTER), ({ index }) =>
       ownDirection.range(state.doc.lineAt(from + index).from),
     ),

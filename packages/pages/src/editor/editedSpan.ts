@@ -1,4 +1,6 @@
-import type { ChangeDesc } from '@codemirror/state';
+import type { ChangeDesc, Text } from '@codemirror/state';
+
+import type { Span } from '@foxleaf/core/text/fold';
 
 import type { EditedSpan } from '../preview/format';
 
@@ -9,4 +11,10 @@ export function editedSpan(changes: ChangeDesc): EditedSpan {
     span = { from: Math.min(span.from, from), oldTo, newTo };
   });
   return span;
+}
+
+/** The whole lines of the new text that the changes touch. */
+export function editedLines(changes: ChangeDesc, doc: Text): Span {
+  const { from, newTo } = editedSpan(changes);
+  return { from: doc.lineAt(from).from, to: doc.lineAt(newTo).to };
 }

@@ -13,7 +13,7 @@ const hangs = Array.from({ length: DEEPEST_COLUMN }, (_, index) =>
 );
 
 /** The wrapped rows of a list item or an indented line start under its first word. */
-export const hangingIndent = decorateVisible(({ state }, from, to) => {
+export const hangingIndent = decorateVisible((state, from, to) => {
   const found: Range<Decoration>[] = [];
   let lineStart = state.doc.lineAt(from).from;
   for (const text of state.doc.iterLines(state.doc.lineAt(from).number)) {

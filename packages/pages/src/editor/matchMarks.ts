@@ -1,7 +1,7 @@
 import { type Extension, StateField } from '@codemirror/state';
 import { Decoration, type DecorationSet, EditorView } from '@codemirror/view';
 
-import { decorateVisible } from './decorations';
+import { decorateVisible, EVERYTHING } from './decorations';
 import { firstFrom, matches, setQuery } from './matches';
 
 const otherMatch = Decoration.mark({ tagName: 'mark' });
@@ -10,7 +10,7 @@ const currentMatch = Decoration.mark({ tagName: 'mark', class: 'cm-current-match
 export const matchMarks: Extension = [
   matches,
   decorateVisible(
-    ({ state }, from, to) => {
+    (state, from, to) => {
       const { query, starts } = state.field(matches);
       const selection = state.selection.main;
       return starts.slice(firstFrom(starts, from), firstFrom(starts, to)).map((start) => {
@@ -19,8 +19,8 @@ export const matchMarks: Extension = [
         return (isCurrent ? currentMatch : otherMatch).range(start, end);
       });
     },
-    ({ startState, state, selectionSet }) =>
-      selectionSet || startState.field(matches) !== state.field(matches),
+    ({ startState, state }) =>
+      startState.field(matches).query || state.field(matches).query ? EVERYTHING : null,
   ),
 ];
 

@@ -7,7 +7,7 @@ import {
   type TransactionSpec,
 } from '@codemirror/state';
 
-import { editedSpan } from './editedSpan';
+import { editedLines } from './editedSpan';
 import type { FindStatus } from '../protocol/document';
 
 interface Matches {
@@ -44,11 +44,10 @@ export function firstFrom(starts: readonly number[], position: number): number {
 }
 
 function rescanEdited({ query, starts }: Matches, { changes, newDoc }: Transaction): Matches {
-  const span = editedSpan(changes);
-  const shift = span.newTo - span.oldTo;
-  const [from, to] = query.includes('\n')
-    ? [0, newDoc.length]
-    : [newDoc.lineAt(span.from).from, newDoc.lineAt(span.newTo).to];
+  const shift = changes.newLength - changes.length;
+  const { from, to } = query.includes('\n')
+    ? { from: 0, to: newDoc.length }
+    : editedLines(changes, newDoc);
   const above = starts.slice(0, firstFrom(starts, from));
   const below = starts.slice(firstFrom(starts, to - shift)).map((start) => start + shift);
   return { query, starts: above.concat(scan(newDoc, query, from, to), below) };

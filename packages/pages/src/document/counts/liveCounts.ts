@@ -7,8 +7,8 @@ import { type Tally, tallyAfter, tallyOf } from './tally';
 import { editedSpan } from '../../editor/editedSpan';
 import type { Counts } from '../../protocol/document';
 
-/** Counting waits for the next frame and then this long, so that it never holds up a paint. */
-const LAG_MS = 40;
+/** Counting waits this long after a key or the first frame, so that it holds up no paint. */
+const LAG_MS = 60;
 
 export function liveCounts(language: string, report: (counts: Counts) => void): Extension {
   return ViewPlugin.define((view) => {
@@ -19,7 +19,7 @@ export function liveCounts(language: string, report: (counts: Counts) => void): 
 
     async function catchUp(): Promise<void> {
       counting = true;
-      await new Promise(requestAnimationFrame);
+      if (!tally) await new Promise(requestAnimationFrame);
       await delay(LAG_MS);
       while (uncounted && !closed) {
         const { doc } = view.state;

@@ -1,5 +1,7 @@
 import type { ChangeSpec, EditorState, Line } from '@codemirror/state';
 
+import type { Span } from '@foxleaf/core/text/fold';
+
 import { change, type Edit, selectedLines } from './edit';
 
 interface Style {
@@ -7,11 +9,6 @@ interface Style {
   readonly close: string;
   /** Where the text inside each use of the style begins and ends. */
   insides(line: string): Iterable<readonly [number, number]>;
-}
-
-interface Span {
-  readonly from: number;
-  readonly to: number;
 }
 
 const BLOCK_MARKS = /^(?:\s|>|(?:#{1,6}|[-+*]|\d{1,9}[.)]|\[[ xX]\]|\\item) )*/;

@@ -1,8 +1,11 @@
 import type { EditorState, Extension, Range } from '@codemirror/state';
-import { Decoration } from '@codemirror/view';
+import { Decoration, type ViewUpdate } from '@codemirror/view';
+
+import type { Span } from '@foxleaf/core/text/fold';
 
 import type { LiteralBlocks } from './literalBlocks';
-import { decorateVisible } from '../decorations';
+import { decorateVisible, EVERYTHING } from '../decorations';
+import { editedSpan } from '../editedSpan';
 
 /**
  * The pattern's groups follow one another from the start of the match, and each takes the token
@@ -47,12 +50,26 @@ function createScanner(rules: readonly Rule[]) {
   };
 }
 
-/** No rule runs over a blank line, so scanning can begin at the last one. */
-function scanStart(state: EditorState, from: number): number {
+/** No rule runs over a blank line, so scanning can begin at the last one. Null if it is far. */
+function paragraphStart(state: EditorState, from: number): number | null {
   const earliest = Math.max(0, from - LOOK_BACK);
   const blankLine = state.sliceDoc(earliest, from).lastIndexOf('\n\n');
   if (blankLine >= 0) return earliest + blankLine + 2;
-  return earliest === 0 ? 0 : from;
+  return earliest === 0 ? 0 : null;
+}
+
+/** An edit changes colours only as far as the blank lines around it, unless it moves a fence. */
+function editedParagraphs(update: ViewUpdate, literals: LiteralBlocks): Span | null {
+  if (!update.docChanged) return null;
+  const { state, startState } = update;
+  const { from, oldTo, newTo } = editedSpan(update.changes);
+  const openAfter = (version: EditorState, position: number): string => {
+    const { number, text } = version.doc.lineAt(position);
+    return literals.after(literals.before(version, number), text);
+  };
+  if (openAfter(startState, oldTo) !== openAfter(state, newTo)) return EVERYTHING;
+  const rest = state.sliceDoc(newTo, newTo + LOOK_BACK).indexOf('\n\n');
+  return { from: paragraphStart(state, from) ?? 0, to: rest < 0 ? Infinity : newTo + rest };
 }
 
 /**
@@ -61,8 +78,9 @@ function scanStart(state: EditorState, from: number): number {
  */
 export function markupColouring(rules: readonly Rule[], literals: LiteralBlocks): Extension {
   const scan = createScanner(rules);
-  const colouring = decorateVisible(({ state }, visibleFrom, to) => {
-    const start = scanStart(state, visibleFrom);
+
+  function colour(state: EditorState, visibleFrom: number, to: number): Range<Decoration>[] {
+    const start = paragraphStart(state, visibleFrom) ?? visibleFrom;
     const text = state.sliceDoc(start, to);
     const found: Range<Decoration>[] = [];
     let closer = literals.before(state, state.doc.lineAt(start).number);
@@ -81,6 +99,7 @@ export function markupColouring(rules: readonly Rule[], literals: LiteralBlocks)
     }
     scan(text.slice(unscanned), start + unscanned, found);
     return found.filter((range) => range.to > visibleFrom);
-  });
-  return [literals, colouring];
+  }
+
+  return [literals, decorateVisible(colour, (update) => editedParagraphs(update, literals))];
 }
