@@ -3,6 +3,8 @@ import { EditorState } from '@codemirror/state';
 
 import { latexCompletion } from '../../../packages/pages/src/editor/latex/completion';
 
+jest.mock('katex/dist/katex.min.css', () => ({}));
+
 /** `|` marks the cursor. */
 function complete(text) {
   const anchor = text.indexOf('|');

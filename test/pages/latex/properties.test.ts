@@ -96,6 +96,16 @@ test('after any edits, the blocks equal those of a fresh reading', async () => {
   );
 });
 
+test('typing \\begin{document} far down turns all above it into the preamble', () => {
+  const above = 'Rain fell.\n\n'.repeat(100);
+  const source = `${above}\\begin{document}`;
+  const latex = openLatex(above);
+  blocksOf(latex);
+  latex.edit(textOf(source), { from: above.length, oldTo: above.length, newTo: source.length });
+  expect(latex.blockAt(0).html()).toBe('');
+  latex.close();
+});
+
 test('a forward reference settles in the background', async () => {
   const source = `See \\ref{last}.\n\n${'Rain fell.\n\n'.repeat(1000)}\\section{End}\\label{last}`;
   let latex;

@@ -3,6 +3,8 @@ import { Text } from '@codemirror/state';
 import { latexFormat } from '../../../packages/pages/src/preview/latex/latexFormat';
 import { createTypesetter } from '../../../packages/pages/src/preview/math/typeset';
 
+jest.mock('katex/dist/katex.min.css', () => ({}));
+
 export const tex = String.raw;
 
 export const textOf = (source) => Text.of(source.split('\n'));

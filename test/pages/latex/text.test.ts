@@ -21,6 +21,7 @@ test.each([
   [tex`\NewDocumentCommand\n{s O{d} m}{\IfBooleanTF{#1}{*}{-}#2#3}\n{a}\n*[e]{b}`, '-da*eb'],
   [tex`\newenvironment{my}[1]{(#1:}{)}\begin{my}{a}b\end{my}`, '(a:b)'],
   [tex`\NewDocumentEnvironment{my}{m +b}{#2#2}{#1}\begin{my}{a}b\end{my}`, 'bba'],
+  [tex`\def\FrameCommand{\fbox{Title }}{\MakeFramed{}body\endMakeFramed}`, 'Titlebody'],
   [tex`\newif\ifkey\keytrue\ifkey a\iffalse b\else c\fi\else d\fi`, 'ac'],
   [tex`\ifthenelse{\equal{a}{a}\and\not 2<1}{y}{n}\ifcase2 a\or b\or c\else d\fi`, 'yc'],
   [tex`\def\o#1{\ifx\relax#1\relax none\else #1\fi}\o{} \o{x}`, 'none x'],

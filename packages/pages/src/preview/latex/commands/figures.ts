@@ -87,6 +87,7 @@ export const figures: Family = {
         foldedHtml('TikZ picture', input.sees('{') ? input.argument() : input.delimited(';')),
       );
     },
+    diagram: (tex) => tex.block(foldedHtml('Diagram', tex.input.delimited('\\enddiagram'))),
     ...each('xymatrix Qcircuit chemfig feynmandiagram', (tex, name) => {
       tex.input.match(/[^{}\n]{0,60}/y);
       tex.block(

@@ -54,6 +54,7 @@ export const lengths: Family = {
     ...each('newlength newdimen newskip newcount', (tex) =>
       tex.define(readCommandName(tex), { builtIn: 'parskip' }, true),
     ),
+    ...each('raise lower', skipLength),
     ...each('advance multiply divide', (tex) => {
       tex.input.token();
       tex.input.match(/by/y);

@@ -64,5 +64,9 @@ export const slides: Family = {
     alt: macro('d<>mm', '{#2}'),
     temporal: macro('d<>mmm', '{#3}'),
   },
-  math: { alert: macro('d<>m', '\\textcolor{orange}{#2}') },
+  math: {
+    // The braces go, since they may hold several cells of an alignment.
+    ...each<Expander>('only uncover visible onslide', macro('d<>G{}', '#2')),
+    alert: macro('d<>m', '\\textcolor{orange}{#2}'),
+  },
 };
