@@ -13,7 +13,7 @@ export async function loadPdf(path: string): Promise<Pdfjs.PDFDocumentLoadingTas
   pdfjs.GlobalWorkerOptions.workerSrc = `${FILES}legacy/build/pdf.worker.min.mjs`;
   return pdfjs.getDocument({
     data: await storage.read(path),
-    worker: (worker ??= new pdfjs.PDFWorker()),
+    worker: (worker ??= pdfjs.PDFWorker.create({ verbosity: pdfjs.VerbosityLevel.ERRORS })),
     cMapUrl: `${FILES}cmaps/`,
     iccUrl: `${FILES}iccs/`,
     standardFontDataUrl: `${FILES}standard_fonts/`,

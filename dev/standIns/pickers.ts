@@ -8,13 +8,12 @@ const STEP_BYTES = 4 * 1024 * 1024;
 
 /** Storing the File itself could keep a mere link to the original. One buffer serves every step. */
 async function copyIn(file: File, path: string): Promise<void> {
-  await storage.writeFile(path, '');
   const reader = file.stream().getReader({ mode: 'byob' });
   let buffer = new ArrayBuffer(Math.min(file.size + 1, STEP_BYTES));
   for (;;) {
-    const { done, value } = await reader.read(new Uint8Array(buffer));
+    const { done, value } = await reader.read(new Uint8Array(buffer), { min: buffer.byteLength });
+    await storage.append(path, value ?? new Uint8Array());
     if (done) return;
-    await storage.append(path, value);
     buffer = value.buffer;
   }
 }

@@ -1,16 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { importPicture } from '../../apps/mobile/src/stores/importStore';
 import { pickedFile } from '../support/doubles/picked';
 import { renderApp } from '../support/renderApp';
+import { press } from '../support/screenSteps';
 
 const MB = 1024 * 1024;
 
 const button = (name) => screen.getByRole('button', { name });
-const press = async (name) => {
-  const found = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(found));
-};
 
 let device, storage;
 beforeEach(async () => void ({ device, storage } = await renderApp()));

@@ -69,6 +69,7 @@ export function createImporter(
     async function bringIn(): Promise<ImportOutcome> {
       if (isLarge(file.size) && !(await ask(file.size ?? 0))) return CANCELLED;
       const size = await copy();
+      report(size);
       // When the picker did not know the size, this is the first chance to ask.
       if (isLarge(size) && !isLarge(file.size) && !(await ask(size))) return CANCELLED;
       if (phase !== 'open') return CANCELLED;
