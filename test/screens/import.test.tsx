@@ -81,6 +81,7 @@ test('a picture for a note becomes an item, or says why not', async () => {
     return act(importPicture);
   };
   expect(await pickPicture()).toMatchObject({ name: 'plot', mimeType: 'image/png' });
-  expect(await pickPicture({ size: 2 ** 50 })).toBeNull();
+  storage.leaveFree(50 * MB);
+  expect(await pickPicture({ size: 60 * MB })).toBeNull();
   expect(screen.getByText('Not enough space')).toBeOnTheScreen();
 });
