@@ -6,7 +6,12 @@ import { textPdf } from './textPdf';
 
 /** Keys are files in `public/samples/`. */
 const SAMPLES: Record<string, Omit<Sample, 'content'>> = {
-  'analysis.tex': { fileName: 'Analysis II, sheet 4.tex', kind: 'latex', hoursAgo: 98, pinned: true },
+  'analysis.tex': {
+    fileName: 'Analysis II, sheet 4.tex',
+    kind: 'latex',
+    hoursAgo: 98,
+    pinned: true,
+  },
   'lisbon.md': { fileName: 'Trip to Lisbon.md', kind: 'markdown', hoursAgo: 0.2 },
   'fourier.md': { fileName: 'Fourier notes.md', kind: 'markdown', hoursAgo: 1.4 },
   'tracks.txt': { fileName: 'Reading tracks.pdf', hoursAgo: 2.7 },

@@ -23,7 +23,13 @@ export async function fillLibrary(library: Library, samples: readonly Sample[]):
     const time = Math.round(now - (sample.hoursAgo ?? 0) * HOUR_MS);
     const item = newItem(
       { ...description, kind },
-      { id: crypto.randomUUID(), storagePath: path, sizeBytes: 0, createdAt: time, updatedAt: time },
+      {
+        id: crypto.randomUUID(),
+        storagePath: path,
+        sizeBytes: 0,
+        createdAt: time,
+        updatedAt: time,
+      },
     );
     return { path, item: sample.pinned ? { ...item, pinned: true, pinnedAt: time } : item };
   });

@@ -5,8 +5,7 @@ import { database, type FileEntry, type Files, type Piece, withFiles } from './d
 /** A Blob costs a file of its own, which pays only for large content. */
 const BLOB_FROM_BYTES = 256 * 1024;
 
-const inside = (folder: string): IDBKeyRange =>
-  IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+const inside = (folder: string): IDBKeyRange => IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
 
 function pieceOf(content: string | Uint8Array): Piece {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;

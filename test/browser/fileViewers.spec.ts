@@ -13,9 +13,14 @@ const ICON = fs.readFileSync(path.join(__dirname, '../../apps/mobile/assets/icon
 /** Each finger moves along the middle of the screen, from one x to another. */
 async function touch(page, ...fingers) {
   const devtools = await page.context().newCDPSession(page);
-  const send = (type, touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const send = (type, touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   for (let step = 0; step <= 8; step++) {
-    const points = fingers.map(([from, to], id) => ({ id, x: from + ((to - from) * step) / 8, y: 350 }));
+    const points = fingers.map(([from, to], id) => ({
+      id,
+      x: from + ((to - from) * step) / 8,
+      y: 350,
+    }));
     await send(step === 0 ? 'touchStart' : 'touchMove', points);
   }
   await send('touchEnd', []);

@@ -1,15 +1,20 @@
+import './phone/hermesGlobals';
 import './phone/install';
+import { Buffer } from 'node:buffer';
+
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
 import { disk, IOS } from './phone/disk';
-import { system, willPickFiles } from './phone/otherApps';
+import { system, willPickFiles, willPickFolder } from './phone/otherApps';
 import { controlAppState } from '../support/doubles/appState';
 import { findDocumentPage } from '../support/doubles/pages';
-import { cardNames, openCard, press } from '../support/screenSteps';
+import { cardNames, chooseAction, openCard, press } from '../support/screenSteps';
 
 const PDF = '%PDF 42 pages';
 const TEXT = '# Plum 🦊';
+
+jest.useFakeTimers();
 
 const register = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../apps/mobile');
@@ -23,7 +28,7 @@ async function openPdf() {
   fireEvent(screen.getByTestId('pdf-frame'), 'layout', { nativeEvent: { layout } });
 }
 
-test('the phone entry writes, imports, reads, hands over and survives a restart', async () => {
+test('the phone entry writes, imports, reads, hands over, backs up and restores', async () => {
   const moveApp = controlAppState();
   render(<Root />);
 
@@ -54,6 +59,26 @@ test('the phone entry writes, imports, reads, hands over and survives a restart'
     },
   ]);
   await press('Back');
+
+  const folder = willPickFolder();
+  await press('Settings', 'tab');
+  await press('Backup');
+  await press('Back up now');
+  await press('Done');
+  const [backup] = disk.children(folder);
+
+  await press('Library', 'tab');
+  await chooseAction('Plum 🦊', 'Delete');
+  await press('Delete');
+  expect(isOnDisk(TEXT)).toBe(false);
+
+  willPickFiles({ 'Foxleaf backup.zip': disk.read(backup) });
+  await press('Settings', 'tab');
+  await press('Restore');
+  await press('Choose backup file');
+  await press('Replace');
+  await press('Replace');
+  await press('Done');
 
   screen.unmount();
   render(<Root />);

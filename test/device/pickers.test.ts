@@ -15,12 +15,15 @@ describe('picking files', () => {
     ['any', '*/*', true],
     ['picture', 'image/*', false],
     ['backup', '*/*', false],
-  ])('asks for %s without a cache copy, and a cancel gives none', async (wanted, type, multiple) => {
-    expect(await pickFiles(wanted)).toEqual([]);
-    expect(ExpoDocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith(
-      expect.objectContaining({ type: [type], multiple, copyToCacheDirectory: false }),
-    );
-  });
+  ])(
+    'asks for %s without a cache copy, and a cancel gives none',
+    async (wanted, type, multiple) => {
+      expect(await pickFiles(wanted)).toEqual([]);
+      expect(ExpoDocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith(
+        expect.objectContaining({ type: [type], multiple, copyToCacheDirectory: false }),
+      );
+    },
+  );
 
   test('a pick can still be copied after iOS has emptied its inbox', async () => {
     willPickFiles({ '50% [draft].md': 'first', 'b.txt': 'second' });

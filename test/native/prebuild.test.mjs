@@ -22,8 +22,13 @@ const manifestOf = async (file) =>
 async function permissionsOf(file) {
   if (!fs.existsSync(at(file)) || !textOf(file).includes('uses-permission')) return [];
   const manifest = await manifestOf(file);
-  const entries = ['uses-permission', 'uses-permission-sdk-23'].flatMap((tag) => manifest[tag] ?? []);
-  return entries.map(({ $ }) => ({ name: $['android:name'], removed: $['tools:node'] === 'remove' }));
+  const entries = ['uses-permission', 'uses-permission-sdk-23'].flatMap(
+    (tag) => manifest[tag] ?? [],
+  );
+  return entries.map(({ $ }) => ({
+    name: $['android:name'],
+    removed: $['tools:node'] === 'remove',
+  }));
 }
 
 const appManifest = (variant) => `android/app/src/${variant}/AndroidManifest.xml`;
@@ -34,7 +39,9 @@ function linkedLibraries() {
     JSON.parse(run(`npx expo-modules-autolinking ${command} --platform android --json`));
   return [
     ...linked('resolve').modules.flatMap(({ projects = [] }) => projects),
-    ...Object.values(linked('react-native-config').dependencies).map((each) => each.platforms.android),
+    ...Object.values(linked('react-native-config').dependencies).map(
+      (each) => each.platforms.android,
+    ),
   ].flatMap((project) => project?.sourceDir ?? []);
 }
 

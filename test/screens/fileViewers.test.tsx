@@ -4,6 +4,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openCard, press, renderLibrary } from '../support/screenSteps';
 
+jest.useFakeTimers();
+
 async function open(fileName) {
   const app = await renderLibrary([{ fileName, content: 'content' }]);
   await openCard(fileName);
@@ -15,7 +17,7 @@ describe('a PDF', () => {
     act(async () => fireEvent(screen.getByTestId('pdf'), event, value));
   const swipe = () => getByGestureTestId('page-swipe');
 
-  test("turns one page when the native view has also paged during the swipe", async () => {
+  test('turns one page when the native view has also paged during the swipe', async () => {
     await open('book.pdf');
     await nativeSays('load', 42);
     await nativeSays('page', 2);

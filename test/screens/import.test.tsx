@@ -9,6 +9,8 @@ const MB = 1024 * 1024;
 
 const button = (name) => screen.getByRole('button', { name });
 
+jest.useFakeTimers();
+
 let device, storage;
 beforeEach(async () => void ({ device, storage } = await renderApp()));
 
@@ -38,7 +40,11 @@ test('a cancelled picker changes nothing', async () => {
 
 test('each card shows its progress or its reason, and Done waits for them all', async () => {
   storage.leaveFree(50 * MB);
-  await pick(['a.md', '# A'], ['film.mov', '', { size: 60 * MB }], ['atlas.epub', '', stalledCopy()]);
+  await pick(
+    ['a.md', '# A'],
+    ['film.mov', '', { size: 60 * MB }],
+    ['atlas.epub', '', stalledCopy()],
+  );
 
   expect(await screen.findByText('3 KB of 4 KB')).toBeOnTheScreen();
   expect(screen.getByLabelText('Copying atlas.epub')).toHaveAccessibilityValue({ now: 75 });

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { IOS } from './disk';
 
 /** Android writes a longer row, and then cannot read it. */

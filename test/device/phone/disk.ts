@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { posix } from 'node:path';
 
 import { Platform } from 'react-native';
@@ -34,7 +35,8 @@ export const disk = {
   makeFolders(path) {
     for (let each = path; each.length > 1; each = posix.dirname(each)) disk.folders.add(each);
   },
-  free: () => [...disk.files.values()].reduce((left, { bytes }) => left - bytes.length, disk.capacity),
+  free: () =>
+    [...disk.files.values()].reduce((left, { bytes }) => left - bytes.length, disk.capacity),
   children(folder) {
     if (!disk.folders.has(folder)) throw new Error(`No such folder: ${folder}`);
     return [...disk.folders, ...disk.files.keys()].filter((path) => posix.dirname(path) === folder);

@@ -7,7 +7,13 @@ import { NativeModules } from 'react-native';
 import { RNCAsyncStorage, rows } from './asyncStorage';
 import { disk } from './disk';
 import { ExponentFileSystem, FileSystem } from './fileSystem';
-import { ExpoDocumentPicker, ExpoPrint, ExpoSharing, ReactNativeBlobUtil, system } from './otherApps';
+import {
+  ExpoDocumentPicker,
+  ExpoPrint,
+  ExpoSharing,
+  ReactNativeBlobUtil,
+  system,
+} from './otherApps';
 
 jest.mock('expo-file-system', () => jest.requireActual('expo-file-system'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('expo-file-system/legacy'));

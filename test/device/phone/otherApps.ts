@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { posix } from 'node:path';
 
 import { CACHE, coded, disk, IOS, pathAt, uriAt } from './disk';

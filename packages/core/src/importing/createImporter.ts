@@ -3,8 +3,8 @@ import type { Item } from '../items/item';
 import type { Library } from '../library/library';
 import { LIMITS } from '../limits';
 import { reasonFor } from '../refusal';
-import type { PickedFile } from '../storage/picked';
 import { copyIn } from './copyIn';
+import type { PickedFile } from '../storage/picked';
 
 export type ImportOutcome =
   | { readonly state: 'done'; readonly item: Item }

@@ -9,7 +9,11 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showLibrary } from '../../navigation/navigate';
-import { announceUnfinishedImports, type ImportJob, useImportStore } from '../../stores/importStore';
+import {
+  announceUnfinishedImports,
+  type ImportJob,
+  useImportStore,
+} from '../../stores/importStore';
 import { space } from '../../theme/metrics';
 
 const renderJob = ({ item }: { item: ImportJob }): ReactElement => <ImportCard job={item} />;
