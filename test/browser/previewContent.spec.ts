@@ -45,13 +45,19 @@ test('tasks, code, pictures, links and wide parts all work', async ({ page }) =>
   expect(page.url()).toBe('about:blank');
 });
 
-test('Copy takes all of a code block that is too long to be mounted', async ({ page }) => {
-  const code = Array.from({ length: 6000 }, (_, line) => (line % 7 ? `x = ${line}` : '')).join(
-    '\n',
-  );
+test('a code block too long to be mounted is copied and scrolled as one', async ({ page }) => {
+  const line = (_, index) => (index % 7 ? `x = ${index} # ${'wide '.repeat(20)}` : '');
+  const code = Array.from({ length: 1000 }, line).join('\n');
   const { heard } = await openDocumentPage(page, fence('py', code), { mode: 'preview' });
   await page.getByRole('button', { name: 'Copy' }).click();
   await expect.poll(() => heard.copy).toEqual([code]);
+
+  const parts = preview(page).locator('pre');
+  await parts.first().evaluate((part) => part.scrollTo(120, 0));
+  await page.mouse.wheel(0, 600);
+  await expect(page.locator('.preview-scroller')).toHaveJSProperty('scrollTop', 600);
+  expect(await parts.count()).toBeGreaterThan(1);
+  await expect(parts.last()).toHaveJSProperty('scrollLeft', 120);
 });
 
 test('find counts what the reader sees, and shows each match', async ({ page }) => {

@@ -43,6 +43,7 @@ export function renderBlock(
 ): RenderedBlock {
   const draft = sanitise(block.html());
   addStructure(draft, setting.tickable);
+  element.classList.toggle('floats', draft.querySelector('img[align], [style*=float]') !== null);
   const pieces: Piece[] = [];
   for (const candidate of draft.querySelectorAll<HTMLElement>('img, pre, span[data-math]')) {
     const piece = pieceFor(candidate, block, setting);

@@ -30,6 +30,17 @@
   overflow-wrap: break-word;
 }
 
+/* As layers of their own, unchanged blocks are not painted again. */
+.preview-track .block {
+  isolation: isolate;
+}
+
+/* A float hangs into the next block, which must not take its taps. */
+.preview-track .block.floats {
+  position: relative;
+  z-index: 1;
+}
+
 /* `:where` keeps these weaker than any class of a format. */
 :where(.preview) :where(p, ul, ol, dl, blockquote, figure, details, pre) {
   margin: var(--gap) 0;

@@ -2,7 +2,7 @@ import { type Rest, whenAtRest } from './rest';
 import { type Draw, Strip } from './strip';
 import { Track } from './track';
 import { Viewport } from './viewport';
-import { freeWideParts } from './wideParts';
+import { freeWideParts, keepPartsInLine } from './wideParts';
 import type { BlockDocument } from '../format';
 import { create } from '../render/piece';
 
@@ -46,6 +46,8 @@ export class Stage {
       this.rest.disturb();
       host.onScroll();
     });
+
+    keepPartsInLine(scroller);
 
     // The browser would glide to an end of the track, which is only an estimate of the document's.
     scroller.tabIndex = 0;

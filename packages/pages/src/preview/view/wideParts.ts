@@ -10,3 +10,46 @@ export function freeWideParts(article: HTMLElement): void {
   );
   for (const part of wide) part.tabIndex = 0;
 }
+
+const cutAt = (end: string): string => `.table-frame[data-${end}], [data-${end}] > pre`;
+
+/** The mounted parts of the one code block or table that `part` was cut from. */
+function partsAround(part: Element): Element[] {
+  const parts = [part];
+  for (const [end, otherEnd, side] of [
+    ['continues', 'continued', 'nextElementSibling'],
+    ['continued', 'continues', 'previousElementSibling'],
+  ] as const) {
+    for (let last: Element | null | undefined = part; last?.matches(cutAt(end)); ) {
+      last = last.closest('.block')?.[side]?.querySelector(cutAt(otherEnd));
+      if (last) parts.push(last);
+    }
+  }
+  return parts;
+}
+
+/** Scrolls the parts of a long code block or table sideways as one, also those mounted later. */
+export function keepPartsInLine(scroller: HTMLElement): void {
+  const lined = new Map<Element, number>();
+  let left = 0;
+
+  function lineUp(member: Element | undefined): void {
+    lined.clear();
+    for (const part of member ? partsAround(member) : []) {
+      if (part.scrollLeft !== left) part.scrollLeft = left;
+      lined.set(part, part.scrollLeft);
+    }
+  }
+
+  scroller.addEventListener('scroll', () => lineUp([...lined.keys()].find((part) => part.isConnected)));
+  scroller.addEventListener(
+    'scroll',
+    (event) => {
+      const part = event.target as Element;
+      if (part === scroller || lined.get(part) === part.scrollLeft) return;
+      left = part.scrollLeft;
+      lineUp(part);
+    },
+    { capture: true },
+  );
+}
