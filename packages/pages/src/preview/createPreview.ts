@@ -1,4 +1,5 @@
 import './styles/prose.css';
+import './styles/frames.css';
 import './styles/pieces.css';
 
 import { delay } from '@foxleaf/core/async/pacing';
@@ -128,7 +129,8 @@ export function createPreview(options: PreviewOptions): Preview {
       const position = /^(top)?$/i.test(id) ? (content.anchor(id) ?? 0) : content.anchor(id);
       if (position === null) return;
       const name = CSS.escape(ANCHOR_PREFIX + id);
-      stage.reveal(position, (block) => block.querySelector(`#${name}, [name=${name}]`), 0.02);
+      const target = (block: Element) => block.querySelector(`#${name}, [name=${name}]`);
+      move(() => stage.reveal(position, target, 0.02));
       onScroll();
     },
   });

@@ -49,7 +49,9 @@ export function whenAtRest(
     ({ target }) => holdUntil(target, 'touchend', 'touchcancel'),
     { passive: true },
   );
-  scroller.addEventListener('mousedown', () => holdUntil(window, 'mouseup', 'dragend', 'blur'));
+  scroller.addEventListener('mousedown', () =>
+    holdUntil(window, 'mouseup', 'dragend', 'contextmenu', 'blur'),
+  );
   return {
     disturb: () => wait(REST_MS),
     resume: () => void (waiting ?? wait(0)),

@@ -20,7 +20,7 @@ function partsAround(part: Element): Element[] {
     ['continues', 'continued', 'nextElementSibling'],
     ['continued', 'continues', 'previousElementSibling'],
   ] as const) {
-    for (let last: Element | null | undefined = part; last?.matches(cutAt(end)); ) {
+    for (let last: Element | null | undefined = part; last?.matches(cutAt(end));) {
       last = last.closest('.block')?.[side]?.querySelector(cutAt(otherEnd));
       if (last) parts.push(last);
     }
@@ -41,7 +41,9 @@ export function keepPartsInLine(scroller: HTMLElement): void {
     }
   }
 
-  scroller.addEventListener('scroll', () => lineUp([...lined.keys()].find((part) => part.isConnected)));
+  scroller.addEventListener('scroll', () =>
+    lineUp([...lined.keys()].find((part) => part.isConnected)),
+  );
   scroller.addEventListener(
     'scroll',
     (event) => {
