@@ -26,7 +26,7 @@ function useSnippet(hit: Hit): Snippet | null {
 }
 
 async function openAtHit(hit: Hit): Promise<void> {
-  const snippet = await services().index.snippet(hit);
+  const snippet = hit.item.isTextual ? null : await services().index.snippet(hit);
   openItem(hit.item, { query: hit.query, page: snippet?.page ?? undefined });
 }
 

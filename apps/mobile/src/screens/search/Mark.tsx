@@ -21,8 +21,8 @@ export function Mark({ children }: { readonly children: string }): ReactElement 
   );
 }
 
-/** About what a card's one line of title holds. A later hit costs the name its start. */
-const SHOWN_LENGTH = 28;
+/** About what a card's title holds. A later hit costs the name its start. */
+const SHOWN_LENGTH = 44;
 
 export function MarkedName({ hit }: { readonly hit: Hit }): ReactNode {
   const name = shownNameOf(hit.item);
@@ -32,7 +32,7 @@ export function MarkedName({ hit }: { readonly hit: Hit }): ReactNode {
     const gap = name.slice(end, from);
     const outOfSight = end === 0 && to > SHOWN_LENGTH;
     parts.push(
-      outOfSight ? endOf(gap, SHOWN_LENGTH / 2) : gap,
+      outOfSight ? endOf(gap, SHOWN_LENGTH / 4) : gap,
       <Mark key={from}>{name.slice(from, to)}</Mark>,
     );
     end = to;
