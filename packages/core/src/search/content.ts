@@ -4,6 +4,7 @@ import { SOFT_GAP, SOFT_HYPHEN } from './readers';
 import { sign, signatureLength } from './signature';
 import type { Pace } from '../async/pacing';
 import { Folding } from '../text/fold';
+import { joinBytes } from '../zip/chunks';
 
 /** An item's folded text, ready to be scanned. */
 export interface Content {
@@ -26,16 +27,6 @@ async function withCarriers(text: string, pace: Pace): Promise<string> {
     parts.push(text.slice(from, from + MARKED_AT_ONCE).replace(BREAK, CARRIER));
   }
   return parts.join('');
-}
-
-export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
-  let end = 0;
-  for (const piece of pieces) {
-    joined.set(piece, end);
-    end += piece.length;
-  }
-  return joined;
 }
 
 /** The form that a shard holds: the number of breaks, the breaks, the signature, and the text. */

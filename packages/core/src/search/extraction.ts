@@ -2,13 +2,13 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import type { Catalogue } from './catalogue';
 import { checksum } from './checksum';
-import { joinBytes } from './content';
 import type { SearchIndexEntry } from './entry';
 import { extractedPath } from './extractedText';
 import { PAGE_BREAK, type PageSource, readerFor, type ReaderName } from './readers';
 import { createPacer } from '../async/pacing';
 import type { Item } from '../items/item';
 import { LIMITS } from '../limits';
+import { joinBytes } from '../zip/chunks';
 
 const MOST_ATTEMPTS = 3;
 /** For one step, so that a long book that makes progress is never cut off. */

@@ -1,7 +1,7 @@
 import { checksum } from './checksum';
-import { joinBytes } from './content';
 import { INDEX_FOLDER, type Place, type SearchIndexEntry } from './entry';
 import type { FileStore } from '../storage/storage';
+import { joinBytes } from '../zip/chunks';
 
 /** Large enough that 100 MB lie in under 200 files, and small enough to rewrite one after a save. */
 const SHARD_BYTES = 1.25 * 1024 * 1024;
