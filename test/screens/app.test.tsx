@@ -26,7 +26,12 @@ async function typeInto(name, text) {
   await (await findDocumentPage()).type(text);
 }
 
-beforeEach(() => jest.useFakeTimers());
+let moveTo;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  moveTo = controlAppState();
+});
 
 test('a library that cannot be read is left alone, and opens on a second try', async () => {
   const { device, storage, unmount } = await renderLibrary([note('Ash')]);
@@ -43,7 +48,6 @@ test('a library that cannot be read is left alone, and opens on a second try', a
 });
 
 test('going to the background saves, though no timer runs', async () => {
-  const moveTo = controlAppState();
   const { storage } = await renderLibrary([note('Ash', { content: 'Ripe ' })]);
   await typeInto('Ash', 'plum');
   expect(await storedText(storage, 'Ash')).toBe('Ripe ');

@@ -19,9 +19,7 @@ interface HoldableProps {
 }
 
 /** A browser follows a hold with a click or a context menu, after the hold has opened its sheet. */
-const unlessCovered = (act: () => void) => (): void => {
-  if (!useDialogStore.getState().visible) act();
-};
+const isCovered = (): boolean => useDialogStore.getState().visible;
 
 export function Holdable({
   label,
@@ -31,10 +29,10 @@ export function Holdable({
   onPress,
   onHold,
 }: HoldableProps): ReactElement {
-  const hold = Gesture.LongPress()
-    .minDuration(HOLD_MS)
-    .runOnJS(true)
-    .onStart(unlessCovered(onHold));
+  const holdOnce = (): void => {
+    if (!isCovered()) onHold();
+  };
+  const hold = Gesture.LongPress().minDuration(HOLD_MS).runOnJS(true).onStart(holdOnce);
 
   return (
     <GestureDetector gesture={hold} touchAction="pan-y">
@@ -46,9 +44,10 @@ export function Holdable({
           onAccessibilityAction={onHold}
           onContextMenu={(event) => {
             event.preventDefault();
-            unlessCovered(onHold)();
+            holdOnce();
           }}
-          onPress={unlessCovered(onPress)}
+          onTouchEnd={(event) => isCovered() && event.cancelable && event.preventDefault()}
+          onPress={() => isCovered() || onPress()}
           style={style}
         >
           {children}
