@@ -34,6 +34,10 @@ describe('the list', () => {
 
     await chooseAction('Oak', 'Unpin');
     expect(cardNames()).toEqual(['Elm', 'Ash', 'Oak']);
+
+    jest.setSystemTime(new Date(2030, 5, 15, 23, 59, 30));
+    await act(() => jest.advanceTimersByTimeAsync(120_000));
+    expect(headings()).toEqual(['Library', 'Pinned', 'Yesterday', '11 May 2029']);
   });
 
   test('shows counts and excerpts after a restart without reading a note', async () => {

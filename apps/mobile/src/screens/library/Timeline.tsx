@@ -3,18 +3,19 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Item } from '@foxleaf/core/items/item';
-import { dayLabel } from '@foxleaf/core/text/dates';
 
 import { TimelineRow } from './TimelineRow';
 import { Gliding, ListCell } from '../../components/ListCell';
 import { useTabInSight } from '../../hooks/useTabInSight';
 import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
-import { useSystemStore } from '../../stores/systemStore';
 import { FLOATING_BUTTON_ROOM } from '../../theme/metrics';
 import { BackupReminder } from '../backup/BackupReminder';
 
 const GLIDE_WINDOW_MS = 1000;
+
+const groupOf = (item: Item | undefined): number | 'pinned' | undefined =>
+  item && (item.pinned ? 'pinned' : new Date(item.updatedAt).setHours(0, 0, 0, 0));
 
 /** Cards glide for what an item's menu does to them, and not as the list loads or scrolls. */
 function useGliding(): boolean {
@@ -40,29 +41,18 @@ function useGliding(): boolean {
  */
 export function Timeline({ items }: { readonly items: readonly Item[] }): ReactElement {
   const list = useRef<FlatList<Item>>(null);
-  const today = useSystemStore((system) => system.today);
   const gliding = useGliding();
   useScrollToTop(list);
-
-  const groupOf = (item: Item | undefined): string | undefined =>
-    item && (item.pinned ? 'Pinned' : dayLabel(item.updatedAt, today));
 
   return (
     <Gliding value={gliding}>
       <FlatList
         ref={list}
         data={items}
-        extraData={today}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => {
-          const group = groupOf(item);
-          return (
-            <TimelineRow
-              item={item}
-              heading={group === groupOf(items[index - 1]) ? undefined : group}
-            />
-          );
-        }}
+        renderItem={({ item, index }) => (
+          <TimelineRow item={item} headed={groupOf(item) !== groupOf(items[index - 1])} />
+        )}
         ListHeaderComponent={BackupReminder}
         CellRendererComponent={ListCell}
         windowSize={9}

@@ -2,11 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Item } from '@foxleaf/core/items/item';
-import { clockLabel } from '@foxleaf/core/text/dates';
+import { clockLabel, dayLabel } from '@foxleaf/core/text/dates';
 
 import { ItemCard } from '../../components/ItemCard';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useTheme } from '../../hooks/useTheme';
+import { useSystemStore } from '../../stores/systemStore';
 import { radius, space } from '../../theme/metrics';
 
 const DOT = 8;
@@ -15,22 +16,25 @@ const INDENT = 20;
 
 interface TimelineRowProps {
   readonly item: Item;
-  /** Given to the first row of a group. */
-  readonly heading?: string;
+  /** The first of the pins, or of a day. */
+  readonly headed: boolean;
 }
 
 export const TimelineRow = memo(function TimelineRow({
   item,
-  heading,
+  headed,
 }: TimelineRowProps): ReactElement {
   const { colors } = useTheme();
+  const today = useSystemStore((system) => system.today);
   return (
     <View style={styles.row}>
       <View style={[styles.rail, { backgroundColor: colors.line }]} />
-      {heading && (
+      {headed && (
         <View style={styles.heading}>
           <View style={[styles.dot, { backgroundColor: colors.accent }]} />
-          <SectionLabel style={styles.label}>{heading}</SectionLabel>
+          <SectionLabel style={styles.label}>
+            {item.pinned ? 'Pinned' : dayLabel(item.updatedAt, today)}
+          </SectionLabel>
         </View>
       )}
       <View style={styles.card}>
