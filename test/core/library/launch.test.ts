@@ -117,3 +117,14 @@ test.each(['kept', 'lost'])('a library of format 1 opens whole with its keys %s'
   const texts = await Promise.all(library.items().map(({ id }) => textOf(library, id)));
   expect(texts).toEqual(['$x^2$', '# Plan\n\n山上', 'thé']);
 });
+
+test('what an interrupted atomic write leaves on iOS is removed', async () => {
+  const library = await launch();
+  await addNote(library, 'Ash', 'ash');
+  const leftovers = ['.dat.nosync1f.Xb', 'library/1/items.json.sb-4c-Qe'];
+  for (const path of [...leftovers, 'backup.json']) await library.storage.writeFile(path, '{}');
+  const next = await relaunch(library);
+  await next.flush();
+  expect(next.storage.paths().filter((path) => leftovers.includes(path))).toEqual([]);
+  expect(next.storage.paths()).toContain('backup.json');
+});

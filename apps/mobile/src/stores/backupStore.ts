@@ -44,9 +44,13 @@ export function connectBackupStore(): Unsubscribe {
   return () => undo.forEach((step) => step());
 }
 
+/** Bad news also stays on the screen, for whoever missed the toast. */
 function announce({ unreadable }: FinishedBackup): void {
-  if (unreadable.length === 0) toast('Backup complete', 'success');
-  else toast(`The backup lacks ${namesOf(unreadable)}, which couldn't be read`, 'error');
+  if (unreadable.length > 0) {
+    return toast(`The backup lacks ${namesOf(unreadable)}, which couldn't be read`, 'error');
+  }
+  toast('Backup complete', 'success');
+  show(IDLE);
 }
 
 /** The backup goes on if the user leaves the screen, and a toast then tells how it ended. */

@@ -11,6 +11,9 @@ import type { Snapshots } from './snapshots';
 const SYSTEM_TEMPORARY = /^\.dat|\.sb-/;
 
 async function removeOldScratch(shelf: Shelf): Promise<void> {
+  for (const name of await shelf.storage.list('')) {
+    if (SYSTEM_TEMPORARY.test(name)) await shelf.storage.delete(name);
+  }
   for (const name of await shelf.storage.list(SCRATCH_FOLDER)) {
     const folder = `${SCRATCH_FOLDER}/${name}`;
     if (!shelf.isOwnScratch(folder)) await shelf.storage.delete(folder);
