@@ -37,6 +37,7 @@ describe('finding formulas', () => {
     [r`Let \(y^2\) be \[y=3\]`, ['y^2', '[y=3]']],
     ['$`a_b`$\n\n```math\nx\n```', ['a_b', '[x]']],
     ['Text\n$$\na\n=\nb\n$$\nmore $$c$$.', ['[a = b]', '[c]']],
+    ['Text\n    $$\n    a\n    - b\n    $$', ['[a - b]']],
     ['> Text\n> $$\n> a\n> - b\n> $$', ['[a - b]']],
     ['- Text\n  $$\n  a\n  + b\n  $$\n- $$c$$', ['[a + b]', '[c]']],
     ['So $$a\n- b\n$$\n\nand\n\n$$\nc\n$$, then', ['[a - b]', '[c]']],

@@ -8,10 +8,20 @@
 
 /* A wide formula pushes its number along, where KaTeX would lay one over the other. */
 .katex-display > .katex > .katex-html:has(> .katex-tag) {
-  box-sizing: border-box;
-  width: max-content;
-  min-width: 100%;
-  padding-right: 3em;
+  display: flex;
+  align-items: baseline;
+}
+
+.katex-display > .katex > .katex-html:has(> .katex-tag)::before {
+  content: '';
+  flex: 1 0 0;
+}
+
+.katex-display > .katex > .katex-html > .katex-tag {
+  position: static;
+  flex: 1 0 0;
+  margin-left: 0.6em;
+  text-align: right;
 }
 
 /* An invisible letter at each end keeps a bracket or a comma on the same line as its formula. */

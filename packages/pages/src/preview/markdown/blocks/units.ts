@@ -24,7 +24,10 @@ interface Unit {
 function startsUnit({ type, raw }: NoteToken, previous: NoteToken): boolean {
   if (type === 'space' || !previous.raw.endsWith('\n')) return false;
   // By itself, a line such as `2. x` would be read differently than under a paragraph or definition.
-  if (previous.type === 'paragraph' && PROSE.includes(type)) return !/^[-*+\d<[\s]/.test(raw);
+  if (previous.type === 'paragraph' && PROSE.includes(type)) {
+    return type === 'table' && !/^[-*+\d<[\s]/.test(raw);
+  }
+  if (type === 'formulaBlock' && /^(?: {4}| *\t)/.test(raw)) return false;
   return previous.type !== 'def' || (type === 'def' && raw.startsWith('['));
 }
 

@@ -66,7 +66,9 @@ export class BlockTokenizer extends Tokenizer {
   }
 
   override lheading(source: string): Tokens.Heading | undefined {
-    return this.untilInterrupted(source, (text) => super.lheading(text));
+    return this.untilInterrupted(source, (text) =>
+      text === source ? super.lheading(text) : undefined,
+    );
   }
 
   override table(source: string): Tokens.Table | undefined {
@@ -101,7 +103,7 @@ export class BlockTokenizer extends Tokenizer {
   }
 
   private ownBlock(source: string): OwnToken | undefined {
-    const indent = /^ {0,3}(?=[$\\[])/.exec(source)?.[0];
+    const indent = /^[ \t]*(?=[$\\[])/.exec(source)?.[0];
     if (indent === undefined) return undefined;
     const formula = blockFormula(source.slice(indent.length));
     if (!formula) return this.footnote(source) ?? this.alert(source);

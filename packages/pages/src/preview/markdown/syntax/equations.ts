@@ -1,4 +1,4 @@
-export interface NumberedFormula {
+interface NumberedFormula {
   /** With a `\tag` in each numbered row. */
   readonly tex: string;
   /** The last number used so far. */
