@@ -55,10 +55,10 @@ describe('picking files', () => {
 });
 
 describe('picking a folder', () => {
-  async function folderWithOlderBackup() {
+  async function folderWithOlderBackup(name = 'Foxleaf.zip') {
     const place = willPickFolder();
     disk.write(`${place}/older.zip`, 'older');
-    await storage.writeFile('scratch/Foxleaf backup.zip', 'the archive');
+    await storage.writeFile(`scratch/${name}`, 'the archive');
     return { place, folder: await pickFolder() };
   }
 
@@ -69,10 +69,10 @@ describe('picking a folder', () => {
   });
 
   test("measures and deletes its own copy, and not the folder's other files", async () => {
-    const { place, folder } = await folderWithOlderBackup();
+    const { place, folder } = await folderWithOlderBackup('My backup.zip');
     expect(await folder.fileNames()).toEqual(['older.zip']);
 
-    const delivered = await folder.receive('scratch/Foxleaf backup.zip');
+    const delivered = await folder.receive('scratch/My backup.zip');
     expect(delivered.size).toBe('the archive'.length);
     await delivered.delete();
     expect(disk.children(place)).toEqual([`${place}/older.zip`]);
@@ -81,7 +81,15 @@ describe('picking a folder', () => {
   test('a copy that fails half way is removed', async () => {
     const { place, folder } = await folderWithOlderBackup();
     disk.capacity -= disk.free() - 4;
-    await expect(folder.receive('scratch/Foxleaf backup.zip')).rejects.toThrow();
+    await expect(folder.receive('scratch/Foxleaf.zip')).rejects.toThrow();
     expect(disk.children(place)).toEqual([`${place}/older.zip`]);
+  });
+
+  test('a file that is synced in while a copy fails is left alone', async () => {
+    const { place, folder } = await folderWithOlderBackup();
+    const receiving = folder.receive('scratch/absent.zip');
+    disk.write(`${place}/synced.txt`, 'from another device');
+    await expect(receiving).rejects.toThrow();
+    expect(disk.children(place)).toEqual([`${place}/older.zip`, `${place}/synced.txt`]);
   });
 });

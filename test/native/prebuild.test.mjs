@@ -86,6 +86,10 @@ test('Gradle gets the raised storage cap and one C++ runtime', () => {
   assert.match(textOf('android/app/build.gradle'), /"pickFirsts"[^]*android\.packagingOptions\./);
 });
 
+test("Gradle can find react-native-pdf's viewer, which is on JitPack", () => {
+  assert.match(textOf('android/build.gradle'), /jitpack\.io/);
+});
+
 test('both platforms have the icon, and a splash for each theme', () => {
   const res = 'android/app/src/main/res';
   const catalogue = 'ios/Foxleaf/Images.xcassets';

@@ -53,6 +53,8 @@ class FileSystemFile extends NativePath {
     return this.exists ? disk.read(this.path).length : null;
   }
   get type() {
+    // Android's MimeTypeMap finds no extension in a name with a space.
+    if (!IOS && posix.basename(this.path).includes(' ')) return null;
     return /(\.|%3D)zip$/.test(this.path) ? 'application/zip' : null;
   }
   create() {

@@ -5,27 +5,29 @@ import type { DeliveredFile, PickedFolder } from '@foxleaf/core/storage/picked';
 import { hasCode } from './nativeError';
 import { fileAt } from './sandbox';
 
+const only = (files: File[]): File | undefined => (files.length === 1 ? files[0] : undefined);
+
 /**
- * `copy` does not say where its result is, and the URI of a file in an Android cloud folder holds
- * an id in place of the name. So the result is the file of that type that was not there before.
+ * `copy` does not say where its result is. An Android cloud folder gives an id in place of the
+ * name, and a type of its own choosing. So the result is looked for among the files that are new.
  */
 async function deliver(source: File, folder: Directory): Promise<DeliveredFile> {
   const before = new Set(folder.list().map(({ uri }) => uri));
-  const findCopy = (): File | undefined => {
-    const added = folder
-      .list()
-      .filter((entry) => entry instanceof File)
-      .filter((file) => !before.has(file.uri) && file.type === source.type);
-    return added.length === 1 ? added[0] : added.find(({ name }) => name === source.name);
-  };
+  const newFiles = (): File[] =>
+    folder.list().filter((entry): entry is File => entry instanceof File && !before.has(entry.uri));
+  const likeSource = (files: File[]): File | undefined =>
+    files.find(({ name }) => name === source.name) ??
+    only(files.filter(({ type }) => type && type === source.type));
 
   try {
     await source.copy(folder);
   } catch (error) {
-    findCopy()?.delete();
+    // There may be no copy at all, and a new file may be one that has just been synced.
+    likeSource(newFiles())?.delete();
     throw error;
   }
-  const copy = findCopy();
+  const added = newFiles();
+  const copy = only(added) ?? likeSource(added);
   if (!copy) throw new Error('The folder does not list the copy');
   return { size: copy.size ?? 0, delete: () => new Promise((resolve) => resolve(copy.delete())) };
 }

@@ -13,10 +13,12 @@ interface Props {
   readonly page: number;
   /** 0 until the document has loaded. */
   readonly pageCount: number;
+  /** Stands beside the page, which then gets the full height. */
+  readonly upright: boolean;
   onTurn(index: number): void;
 }
 
-export function PageBar({ page, pageCount, onTurn }: Props): ReactElement {
+export function PageBar({ page, pageCount, upright, onTurn }: Props): ReactElement {
   const { colors } = useTheme();
 
   async function askForPage(): Promise<void> {
@@ -35,7 +37,7 @@ export function PageBar({ page, pageCount, onTurn }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, upright && styles.upright]}>
       <IconButton
         icon="back"
         label="Previous page"
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     gap: space.xl,
     padding: space.sm,
   },
+  upright: { flexDirection: 'column' },
   indicator: {
     flexShrink: 1,
     justifyContent: 'center',

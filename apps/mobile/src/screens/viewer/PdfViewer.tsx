@@ -11,6 +11,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
 import type { PdfViewHandle } from '../../device/parts';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useTheme } from '../../hooks/useTheme';
 import { services } from '../../stores/services';
 import { space } from '../../theme/metrics';
@@ -23,6 +24,7 @@ interface Props {
 
 export function PdfViewer({ item, firstPage }: Props): ReactElement {
   const { colors } = useTheme();
+  const sideways = useIsShort();
   const { device, library } = services();
   const view = useRef<PdfViewHandle>(null);
   const [pageCount, setPageCount] = useState(0);
@@ -56,7 +58,7 @@ export function PdfViewer({ item, firstPage }: Props): ReactElement {
   }
 
   return (
-    <>
+    <View style={[styles.viewer, sideways && styles.sideways]}>
       <GestureDetector gesture={swipe}>
         <View style={[styles.desk, { backgroundColor: colors.well }]}>
           <device.PdfView
@@ -76,11 +78,13 @@ export function PdfViewer({ item, firstPage }: Props): ReactElement {
           )}
         </View>
       </GestureDetector>
-      <PageBar page={page} pageCount={pageCount} onTurn={turnTo} />
-    </>
+      <PageBar page={page} pageCount={pageCount} upright={sideways} onTurn={turnTo} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  viewer: { flex: 1 },
+  sideways: { flexDirection: 'row' },
   desk: { flex: 1, padding: space.sm },
 });
