@@ -37,6 +37,7 @@ test('exported Markdown prints whole and finished', async ({ page }) => {
     '$$e^{i\\pi}$$ ![Dot](dot.gif)',
     '```mermaid\ngraph LR\nAcorn --> Oak\n```',
     `\`\`\`js\nconst wide = '${'long '.repeat(60)}' + farRight;\n\`\`\``,
+    `|${'Heading|'.repeat(19)}Rightmost|\n|${'-|'.repeat(20)}`,
     '<details><summary>More</summary>Was folded</details>',
     'The very last line.',
   ];
@@ -45,7 +46,7 @@ test('exported Markdown prints whole and finished', async ({ page }) => {
 
   const pages = await pagesOf(await page.pdf());
   expect(pages.length).toBeGreaterThan(5);
-  expect(pages.join('')).toMatch(/Acorn.*farRight.*Was folded.*The very last line\./);
+  expect(pages.join('')).toMatch(/Acorn.*farRight.*Rightmost.*Was folded.*The very last line\./);
   expect(pages.join('')).not.toContain('Copy');
 });
 

@@ -54,6 +54,8 @@ export function picturePiece(image: HTMLImageElement, source: PictureSource): Pi
   const element = create('span', 'picture');
   image.removeAttribute('src');
   image.replaceWith(element);
+  const link = element.closest('a[href]');
+  if (link?.textContent.trim() === '') link.classList.add('picture-link');
   return {
     element,
     signature,

@@ -50,6 +50,21 @@ html.paper {
   border-radius: 0;
 }
 
+.paper .code-strip:empty {
+  display: none;
+}
+
+/* Paper cannot scroll, so a long word or a crowded row breaks before it runs off the page. */
+.paper .wordy,
+.paper .table-ruled tr:has(> :nth-child(8)) > * {
+  overflow-wrap: anywhere;
+}
+
+.paper .table-ruled tr:has(> :nth-child(8)) > * {
+  padding-inline: 0.3em;
+  font-size: 0.8em;
+}
+
 .paper .preview pre {
   white-space: pre-wrap;
   overflow-wrap: anywhere;

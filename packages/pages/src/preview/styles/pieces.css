@@ -75,7 +75,11 @@
   white-space: nowrap;
 }
 
-[href] .picture-chip {
+.picture-link {
+  text-decoration: none;
+}
+
+.picture-link .picture-chip {
   color: var(--accent);
 }
 
