@@ -1,7 +1,7 @@
 import type { FormatHost } from '../../format';
 import { withoutReserved } from '../engine/marks';
 
-export interface LinkedFiles {
+interface LinkedFiles {
   /** Null when the library has no such file. Undefined at first, which starts loading it. */
   read(reference: string): string | null | undefined;
   /** The loads under way. */

@@ -10,8 +10,9 @@ import { textOf } from '../engine/html';
 import type { Mark } from '../engine/marks';
 
 const SLICE_MS = 6;
-/** The rest of the document waits this long after a key, and for the first screen. */
-const PAUSE_MS = 120;
+/** How long the rest of the document waits for the first screen, and for a pause in typing. */
+const AFTER_OPENING_MS = 120;
+const AFTER_KEY_MS = 300;
 /** A note this short is read whole at once, so that its references never show as pending. */
 const SHORT_NOTE = 4000;
 
@@ -54,7 +55,7 @@ export const openDocument: Format = (source, host) => {
     host.refresh();
   }
 
-  settleAfter(PAUSE_MS);
+  settleAfter(AFTER_OPENING_MS);
 
   return {
     get length() {
@@ -68,7 +69,7 @@ export const openDocument: Format = (source, host) => {
     },
     edit(edited, span) {
       passages.edit(edited, span);
-      settleAfter(PAUSE_MS);
+      settleAfter(AFTER_KEY_MS);
     },
     outline() {
       const { headings, positions } = currentCatalogue();

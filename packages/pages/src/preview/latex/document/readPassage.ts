@@ -24,11 +24,19 @@ export interface Reading {
 }
 
 const HEADING = /^\\(?:chapter|(?:sub)*section)\b/;
-const ENTRY = /^\\(?:item|bibitem|question|begin)\b/;
+const ENTRY =
+  /^\\(?:(?:item|bibitem|question)\b|begin\{(?:align|equation|enumerate|itemize|proof))/;
 const PEEK = 16;
 
 /** The length from which a block ends at the next resting point of each kind. */
-const LONG = { inBox: 1200, inWholeBox: 8000, atLineEnd: 10_000, anywhere: 14_000 } as const;
+const LONG = {
+  inBox: 300,
+  inList: 1200,
+  hidden: 1200,
+  inWholeBox: 8000,
+  atLineEnd: 10_000,
+  anywhere: 14_000,
+} as const;
 const LINKED_PIECE_STEPS = 200;
 
 export function readPassage(
@@ -82,10 +90,11 @@ function canRest(tex: Interpreter, length: number): boolean {
   if (length > (startsLine && !tex.scope.bare ? LONG.atLineEnd : LONG.anywhere)) return true;
   const command = text[position] === '\\' ? text.slice(position, position + PEEK) : '';
   if (tex.phase === 'body' && tex.scope.depth === 0) {
-    if (tex.out.isEmpty && length < LONG.inBox) return false;
+    if (tex.out.isEmpty && length < LONG.hidden) return false;
     return (startsLine && !tex.out.inParagraph) || HEADING.test(command);
   }
-  if (length < LONG.inBox || tex.out.awaitsText) return false;
+  const least = tex.phase !== 'body' ? LONG.hidden : tex.scope.list ? LONG.inList : LONG.inBox;
+  if (length < least || tex.out.awaitsText) return false;
   if (tex.scope.bare) return length > LONG.inWholeBox && tex.scope.nextColumn === 0;
   const isBetween = (startsLine && text[position - 2] === '\n') || ENTRY.test(command);
   return isBetween && (length > LONG.inWholeBox || !inWholeBox(tex));

@@ -4,6 +4,8 @@
   font-family: KaTeX_Main, 'Times New Roman', serif;
   font-size: 1.1em;
   line-height: 1.42;
+  /* Each formula is several paint layers. This lets a key repaint only those of its own block. */
+  isolation: isolate;
 }
 
 /* The text is already KaTeX's face, so formulas need no enlarging to match it. */
