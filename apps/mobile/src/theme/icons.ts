@@ -12,7 +12,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Code from 'lucide-react-native/icons/code';
 import Copy from 'lucide-react-native/icons/copy';
@@ -29,14 +28,11 @@ import FileType from 'lucide-react-native/icons/file-type';
 import Film from 'lucide-react-native/icons/film';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
-import Hash from 'lucide-react-native/icons/hash';
 import Heading from 'lucide-react-native/icons/heading';
 import Image from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Info from 'lucide-react-native/icons/info';
 import Italic from 'lucide-react-native/icons/italic';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
@@ -59,7 +55,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Radical from 'lucide-react-native/icons/radical';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Replace from 'lucide-react-native/icons/replace';
-import ReplaceAll from 'lucide-react-native/icons/replace-all';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
@@ -80,7 +75,6 @@ import TextSearch from 'lucide-react-native/icons/text-search';
 import TextWrap from 'lucide-react-native/icons/text-wrap';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 
@@ -98,7 +92,6 @@ export const icons = {
   more: Ellipsis,
   retry: RotateCw,
   info: Info,
-  warning: TriangleAlert,
   error: CircleAlert,
   success: CircleCheck,
   // Navigation
@@ -117,13 +110,11 @@ export const icons = {
   share: Share2,
   import: FolderInput,
   export: FileDown,
-  copy: ClipboardCopy,
   // Backup
   backup: Archive,
   restore: ArchiveRestore,
   merge: Merge,
   folder: FolderOpen,
-  storage: HardDrive,
   calendar: Calendar,
   // Settings
   light: Sun,
@@ -133,16 +124,13 @@ export const icons = {
   timer: Timer,
   privacy: ShieldCheck,
   offline: CloudOff,
-  keyboard: Keyboard,
   licences: Scale,
   // Editor and Viewer
   find: TextSearch,
   replace: Replace,
-  replaceAll: ReplaceAll,
   outline: ListTree,
   preview: Eye,
   wrap: TextWrap,
-  goTo: Hash,
   // Toolbar, by command name
   undo: Undo2,
   redo: Redo2,
