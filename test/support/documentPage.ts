@@ -41,26 +41,39 @@ const NOTICES = [
   'copy',
 ];
 
-/**
- * Opens text in the document page. `heard` collects what the page tells the app, and `linked`
- * maps references to their text or data URL.
- */
-export async function openDocumentPage(page, text, options = {}) {
-  const { language = 'markdown', mode = 'split', theme = 'light', linked = {}, ...rest } = options;
+async function dressedPage(page, theme, host) {
   const heard = Object.fromEntries(NOTICES.map((name) => [name, []]));
-  const lookUp = async (reference) => linked[reference] ?? null;
   const channel = await connectPage(page, 'document', {
     ...Object.fromEntries(NOTICES.map((name) => [name, (value) => heard[name].push(value)])),
-    linkedText: lookUp,
-    linkedPicture: lookUp,
+    ...host,
   });
-  const { width, height } = page.viewportSize();
   channel.tell('setLook', {
     dark: theme === 'dark',
     colors: palettes[theme],
     fontSize: 16,
     reduceMotion: true,
   });
+  return { channel, heard };
+}
+
+/** Opens an EPUB's or a Word file's bytes. `opening` says whether that worked. */
+export async function openBookPage(page, format, bytes, { theme = 'light', ...rest } = {}) {
+  const readRange = async ({ start, length }) => bytes.toString('base64', start, start + length);
+  const { channel, heard } = await dressedPage(page, theme, { readRange });
+  const book = { format, size: bytes.length, position: 0, query: null, ...rest };
+  return { channel, heard, opening: await channel.ask('openBook', book) };
+}
+
+/**
+ * Opens text in the document page. `heard` collects what the page tells the app, and `linked`
+ * maps references to their text or data URL.
+ */
+export async function openDocumentPage(page, text, options = {}) {
+  const { language = 'markdown', mode = 'split', theme = 'light', linked = {}, ...rest } = options;
+  const lookUp = async (reference) => linked[reference] ?? null;
+  const host = { linkedText: lookUp, linkedPicture: lookUp };
+  const { channel, heard } = await dressedPage(page, theme, host);
+  const { width, height } = page.viewportSize();
   await channel.ask('open', {
     text,
     language,

@@ -4,7 +4,13 @@ export type Filter = 'notes' | 'pdfs' | 'code' | 'other';
 export type Tint = 'markdown' | 'text' | 'latex' | 'pdf' | 'code' | 'other';
 export type Emblem =
   Tint | 'table' | 'book' | 'document' | 'picture' | 'audio' | 'video' | 'archive';
-export type PreviewFormat = 'markdown' | 'latex';
+export type PreviewFormat = 'markdown' | 'latex' | 'table' | 'notebook' | 'html' | 'svg';
+/** A packed document that is read in the preview alone. Each names a part of the pages. */
+export type BookFormat = 'epub' | 'docx';
+export type ReaderName = 'pdf' | 'notebook' | BookFormat;
+
+/** With `live`, the preview follows typing in the Editor. With `previewFirst`, the Viewer starts on it. */
+export type Offer = 'live' | 'previewFirst' | 'outline' | 'exportPdf';
 
 export interface FileType {
   readonly label: string;
@@ -15,11 +21,23 @@ export interface FileType {
   /** Names the colouring of a textual type. Binary types have none. */
   readonly language?: string;
   readonly preview?: PreviewFormat;
+  readonly book?: BookFormat;
+  /** What gets its text out for search, when the file itself is not that text. */
+  readonly reader?: ReaderName;
+  readonly offers?: readonly Offer[];
 }
 
 function prose(label: string, mimeType: string, kind: 'markdown' | 'text' | 'latex'): FileType {
-  const preview = kind === 'text' ? undefined : kind;
-  return { label, mimeType, emblem: kind, tint: kind, filter: 'notes', language: kind, preview };
+  const type = {
+    label,
+    mimeType,
+    emblem: kind,
+    tint: kind,
+    filter: 'notes',
+    language: kind,
+  } as const;
+  if (kind === 'text') return type;
+  return { ...type, preview: kind, offers: ['live', 'previewFirst', 'outline', 'exportPdf'] };
 }
 
 function code(label: string, language: string, mimeType = 'text/plain'): FileType {
@@ -28,6 +46,14 @@ function code(label: string, language: string, mimeType = 'text/plain'): FileTyp
 
 function binary(label: string, mimeType: string, emblem: Emblem): FileType {
   return { label, mimeType, emblem, tint: 'other', filter: 'other' };
+}
+
+function table(label: string, mimeType: string): FileType {
+  return { ...code(label, 'plain', mimeType), emblem: 'table', preview: 'table' };
+}
+
+function book(format: BookFormat, type: FileType): FileType {
+  return { ...type, book: format, reader: format, offers: ['outline'] };
 }
 
 const OFFICE = 'application/vnd.openxmlformats-officedocument';
@@ -39,13 +65,23 @@ const TABLE: Record<string, FileType> = {
   'txt text': prose('Text', 'text/plain', 'text'),
   'tex latex ltx': prose('LaTeX', 'text/x-tex', 'latex'),
 
-  pdf: { ...binary('PDF', 'application/pdf', 'pdf'), tint: 'pdf', filter: 'pdfs' },
+  pdf: { ...binary('PDF', 'application/pdf', 'pdf'), tint: 'pdf', filter: 'pdfs', reader: 'pdf' },
 
-  csv: { ...code('CSV', 'plain', 'text/csv'), emblem: 'table' },
-  tsv: { ...code('TSV', 'plain', 'text/tab-separated-values'), emblem: 'table' },
-  ipynb: code('Notebook', 'json', 'application/x-ipynb+json'),
-  svg: { ...code('SVG', 'xml', 'image/svg+xml'), emblem: 'picture' },
-  'html htm xhtml': code('HTML', 'html', 'text/html'),
+  csv: table('CSV', 'text/csv'),
+  tsv: table('TSV', 'text/tab-separated-values'),
+  ipynb: {
+    ...code('Notebook', 'json', 'application/x-ipynb+json'),
+    preview: 'notebook',
+    reader: 'notebook',
+    offers: ['previewFirst', 'outline', 'exportPdf'],
+  },
+  svg: {
+    ...code('SVG', 'xml', 'image/svg+xml'),
+    emblem: 'picture',
+    preview: 'svg',
+    offers: ['previewFirst'],
+  },
+  'html htm xhtml': { ...code('HTML', 'html', 'text/html'), preview: 'html', offers: ['outline'] },
 
   'c h': code('C', 'c'),
   'cpp cc cxx hpp hh hxx ino': code('C++', 'cpp'),
@@ -87,9 +123,9 @@ const TABLE: Record<string, FileType> = {
   'xml xsd xsl rss atom gpx opml': code('XML', 'xml', 'text/xml'),
   'yaml yml': code('YAML', 'yaml'),
 
-  epub: binary('EPUB', 'application/epub+zip', 'book'),
+  epub: book('epub', binary('EPUB', 'application/epub+zip', 'book')),
   'mobi azw3': binary('E-book', 'application/x-mobipocket-ebook', 'book'),
-  docx: binary('Word', `${OFFICE}.wordprocessingml.document`, 'document'),
+  docx: book('docx', binary('Word', `${OFFICE}.wordprocessingml.document`, 'document')),
   doc: binary('Word', 'application/msword', 'document'),
   rtf: binary('Rich text', 'application/rtf', 'document'),
   odt: binary('Document', `${OPEN_DOCUMENT}.text`, 'document'),
@@ -149,4 +185,8 @@ export function fileTypeOf(item: Pick<Item, 'name' | 'extension' | 'isTextual'>)
   const known = knownFileType(item);
   if (known && (known.language !== undefined) === item.isTextual) return known;
   return item.isTextual ? UNKNOWN_TEXT : UNKNOWN_BINARY;
+}
+
+export function offers(item: Parameters<typeof fileTypeOf>[0], offer: Offer): boolean {
+  return fileTypeOf(item).offers?.includes(offer) ?? false;
 }

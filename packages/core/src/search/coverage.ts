@@ -11,6 +11,8 @@ const NOTES = {
   tooLarge: `${BY_NAME}, because it is over ${sizeLabel(LIMITS.extractableBytes)}.`,
   noText: `${BY_NAME}, because it has no text layer.`,
   locked: `${BY_NAME}, because it needs a password.`,
+  protected: `${BY_NAME}, because it is protected by DRM.`,
+  unpacksTooLarge: `${BY_NAME}, because it is too large once unpacked.`,
   unreadable: `${BY_NAME}, because its text could not be read.`,
 };
 

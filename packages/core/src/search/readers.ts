@@ -1,15 +1,8 @@
-import { fileTypeOf } from '../items/fileTypes';
+import { fileTypeOf, type ReaderName } from '../items/fileTypes';
 import type { Item } from '../items/item';
 
-export type ReaderName = 'pdf';
-
-/** The types whose text has to be extracted, and which reader of the hidden page does it. */
-const READERS: Readonly<Record<string, ReaderName>> = {
-  'application/pdf': 'pdf',
-};
-
 export function readerFor(item: Item): ReaderName | undefined {
-  return READERS[fileTypeOf(item).mimeType];
+  return fileTypeOf(item).reader;
 }
 
 /** Ends each page of an extracted text. */
@@ -19,7 +12,10 @@ export const SOFT_HYPHEN = '\xad';
 /** Stands for a gap that may be a space, or only the typesetter's spacing. */
 export const SOFT_GAP = '\u200b';
 
-export type Opening = 'opened' | 'locked' | 'unreadable';
+/** Why a file cannot be read. `locked` is a password, and `protected` is DRM. */
+export type FileFault = 'locked' | 'protected' | 'unpacksTooLarge' | 'unreadable';
+
+export type Opening = 'opened' | FileFault;
 
 /** Reads one file at a time. A rejection means that the source broke, and not the file. */
 export interface PageSource {

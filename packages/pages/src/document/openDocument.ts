@@ -14,10 +14,17 @@ import { Spread } from './spread';
 import { createEditor } from '../editor/createEditor';
 import { searchHitMark } from '../editor/matchMarks';
 import { createPreview } from '../preview/createPreview';
+import { FORMATS } from '../preview/formats';
 import type { Channel } from '../protocol/channel';
 import type { DocumentHost, DocumentPage, OpenDocument } from '../protocol/document';
 
-export interface ShownDocument extends Omit<DocumentPage, 'open' | 'setLook'> {
+/** What only a document with a source can do. */
+type SourceCall = 'setLayout' | 'run' | 'replace' | 'snapshot';
+
+export interface ShownDocument
+  extends
+    Omit<DocumentPage, 'open' | 'openBook' | 'setLook' | SourceCall>,
+    Partial<Pick<DocumentPage, SourceCall>> {
   restyle(): void;
   close(): void;
 }
@@ -49,7 +56,7 @@ export function openDocument(
   panes: Panes,
   opened: OpenDocument,
 ): ShownDocument {
-  const { language, format, editable, layout, query, crlf } = opened;
+  const { language, format: kind, editable, layout, query, crlf } = opened;
   const [hit] = query ? findMatches(opened.text, query) : [];
   const position = hit?.from ?? Math.min(opened.position, opened.text.length);
 
@@ -77,12 +84,14 @@ export function openDocument(
     layout,
     place: { position, depth: position > 0 && (editable || hit) ? MATCH_DEPTH : 0 },
     makePreview:
-      format &&
+      kind &&
       ((onScroll) => {
         const onTick = editable ? (offset: number) => tickTask(view, offset) : null;
         const source = view.state.doc;
-        return createPreview({ pane: panes.preview, format, source, app, onScroll, onTick });
+        const { format } = FORMATS[kind];
+        return createPreview({ pane: panes.preview, kind, format, source, app, onScroll, onTick });
       }),
+    previewBytes: (kind && FORMATS[kind].maxBytes) ?? Infinity,
     onMove: () => outbox.moved(),
     onTooLargeToPreview: () => app.tell('passedLimit', 'previewBytes'),
   });
@@ -93,7 +102,9 @@ export function openDocument(
     else (panes.preview.querySelector<HTMLElement>('[tabindex]') ?? panes.frame).focus();
   }
 
-  if (query && spread.mode === 'preview') spread.preview()?.find(query, hit?.from ?? 0);
+  // A notebook's first hit may be spelt with escapes in its JSON, or be only a part of a picture there.
+  const findFrom = kind === 'notebook' ? 0 : (hit?.from ?? 0);
+  if (query && spread.mode === 'preview') spread.preview()?.find(query, findFrom);
   // The page always takes the keys, but the soft keyboard opens only when it was asked for.
   if (opened.focus || !editable || spread.mode === 'preview') focus();
   else panes.frame.focus();

@@ -1,7 +1,5 @@
 import type { ViewUpdate } from '@codemirror/view';
 
-import { LIMITS } from '@foxleaf/core/limits';
-
 import type { Panes } from './panes';
 import { bytesOver } from './size';
 import type { Editor } from '../editor/createEditor';
@@ -24,6 +22,7 @@ interface SpreadOptions {
   readonly place: Place;
   /** Null for a document that has no rendered form. */
   readonly makePreview: ((onScroll: () => void) => Preview) | null;
+  readonly previewBytes: number;
   onMove(): void;
   onTooLargeToPreview(): void;
 }
@@ -52,7 +51,7 @@ export class Spread {
 
   /** Made when first wanted. Null when the document has none, or is too large for one. */
   preview(): Preview | null {
-    if (bytesOver(LIMITS.previewBytes, this.options.editor.view.state.doc)) return null;
+    if (bytesOver(this.options.previewBytes, this.options.editor.view.state.doc)) return null;
     return (this.rendered ??= this.options.makePreview?.(() => this.previewScrolled()) ?? null);
   }
 

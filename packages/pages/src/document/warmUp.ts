@@ -2,6 +2,7 @@ import type { Panes } from './panes';
 import { createEditor } from '../editor/createEditor';
 import { cursorPlace } from '../editor/place';
 import { createPreview } from '../preview/createPreview';
+import { markdownFormat } from '../preview/markdown/markdownFormat';
 import type { Channel } from '../protocol/channel';
 import type { DocumentHost } from '../protocol/document';
 
@@ -25,7 +26,8 @@ export function warmUp(app: Channel<DocumentHost>, panes: Panes): void {
   const { view } = createEditor(panes.source, sample, []);
   const preview = createPreview({
     pane: panes.preview,
-    format: 'markdown',
+    kind: 'markdown',
+    format: markdownFormat,
     source: view.state.doc,
     app,
     onScroll() {},

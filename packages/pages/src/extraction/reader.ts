@@ -1,8 +1,6 @@
-/** A file that stays with the app. */
-export interface RemoteFile {
-  readonly size: number;
-  read(from: number, to: number): Promise<Uint8Array>;
-}
+import type { FileFault } from '@foxleaf/core/search/readers';
+
+import type { RemoteFile } from '../bridge/remoteFile';
 
 export interface PagedText {
   readonly pageCount: number;
@@ -12,4 +10,13 @@ export interface PagedText {
 }
 
 /** Rejects when the file is damaged. */
-export type Reader = (file: RemoteFile) => Promise<PagedText | 'locked'>;
+export type Reader = (file: RemoteFile) => Promise<PagedText | FileFault>;
+
+/** For a file that is already wholly in memory. */
+export function pagesOf<Part>(parts: readonly Part[], textOf: (part: Part) => string): PagedText {
+  return {
+    pageCount: parts.length,
+    page: async (index) => textOf(parts[index] as Part),
+    async close() {},
+  };
+}

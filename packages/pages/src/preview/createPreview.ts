@@ -7,7 +7,6 @@ import { createSerial } from '@foxleaf/core/async/serial';
 
 import { Finder } from './find/finder';
 import type { EditedSpan, FormatHost } from './format';
-import { FORMATS } from './formats';
 import type { Preview, PreviewOptions } from './preview';
 import { printableHtml } from './print';
 import { wholeCode } from './render/code';
@@ -32,17 +31,19 @@ interface Due {
 const NO_CHANGE: EditedSpan = { from: 0, oldTo: 0, newTo: 0 };
 
 export function createPreview(options: PreviewOptions): Preview {
-  const { app, format, onScroll, onTick } = options;
+  const { app, kind, format, onScroll, onTick } = options;
   let { source } = options;
   let visible = false;
   let frame = 0;
   let due: Due = {};
 
   const linkedText: FormatHost['linkedText'] = (reference) => app.ask('linkedText', reference);
-  const content = FORMATS[format](source, { linkedText, refresh: () => defer({ refresh: true }) });
+  const content = format(source, { linkedText, refresh: () => defer({ refresh: true }) });
   const inTurn = createSerial();
   const setting: RenderSetting = {
-    pictures: createPictureSource((reference) => app.ask('linkedPicture', reference)),
+    pictures: createPictureSource(
+      (reference) => content.picture?.(reference) ?? app.ask('linkedPicture', reference),
+    ),
     tickable: onTick !== null,
     themed: true,
     schedule: (draw, figure) =>
@@ -52,7 +53,7 @@ export function createPreview(options: PreviewOptions): Preview {
       }),
   };
 
-  const article = create('article', `preview preview-${format}`);
+  const article = create('article', `preview preview-${kind}`);
   article.setAttribute('aria-label', 'Preview');
   const stage: Stage = new Stage(article, content, {
     ready,
@@ -179,7 +180,7 @@ export function createPreview(options: PreviewOptions): Preview {
       defer({ redraw: true });
     },
     printableHtml(title) {
-      const copy = FORMATS[format](source, { linkedText, refresh() {} });
+      const copy = format(source, { linkedText, refresh() {} });
       const sheet = { title, className: article.className, pictures: setting.pictures };
       return printableHtml(copy, sheet).finally(() => copy.close());
     },

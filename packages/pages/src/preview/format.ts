@@ -11,6 +11,8 @@ export interface Block {
   readonly key: string;
   /** Balanced HTML that is not yet sanitised, written with `markup.ts`. */
   html(): string;
+  /** The text of that HTML, where a format has it cheaply. */
+  text?(): string;
   /** TeX definitions from earlier in the document, in force for this block's formulas. */
   readonly mathPrelude?: string;
 }
@@ -24,7 +26,7 @@ export interface EditedSpan {
 
 /** What a format gives the preview engine, which asks only for the blocks near the viewport. */
 export interface BlockDocument {
-  /** Positions run from 0 to here. For Markdown and LaTeX they are offsets into the source. */
+  /** Positions run from 0 to here. They are offsets into the source, if there is one. */
   readonly length: number;
   /** The block that holds a position below `length`. Called for each visible block on each key. */
   blockAt(position: number): Block;
@@ -32,6 +34,10 @@ export interface BlockDocument {
   outline(): OutlineEntry[];
   /** The position that a link to `#id` leads to. */
   anchor(id: string): number | null;
+  /** The end of the first block, such as a table's header, to keep in view once it scrolls off. */
+  readonly pinnedHtml?: string;
+  /** A data URL, from a document that holds its own pictures and takes none from the library. */
+  picture?(reference: string): Promise<string | null>;
   /** Completes all deferred parsing and loading, so that every block is final. */
   finish(): Promise<void>;
   /** Stops deferred work. */

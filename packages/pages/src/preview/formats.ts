@@ -1,10 +1,25 @@
 import type { PreviewFormat } from '@foxleaf/core/items/fileTypes';
+import { LIMITS } from '@foxleaf/core/limits';
 
 import type { Format } from './format';
 import { latexFormat } from './latex/latexFormat';
 import { markdownFormat } from './markdown/markdownFormat';
+import { notebookFormat } from './notebook/notebookFormat';
+import { tableFormat } from './table/tableFormat';
+import { htmlFormat } from './web/htmlFormat';
+import { svgFormat } from './web/svgFormat';
 
-export const FORMATS: Readonly<Record<PreviewFormat, Format>> = {
-  markdown: markdownFormat,
-  latex: latexFormat,
+interface Adapter {
+  readonly format: Format;
+  /** Only a preview that has to keep up with typing needs a lower limit than the text has. */
+  readonly maxBytes?: number;
+}
+
+export const FORMATS: Readonly<Record<PreviewFormat, Adapter>> = {
+  markdown: { format: markdownFormat, maxBytes: LIMITS.previewBytes },
+  latex: { format: latexFormat, maxBytes: LIMITS.previewBytes },
+  table: { format: tableFormat },
+  notebook: { format: notebookFormat },
+  html: { format: htmlFormat },
+  svg: { format: svgFormat },
 };

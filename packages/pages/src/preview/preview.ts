@@ -2,14 +2,16 @@ import type { Text } from '@codemirror/state';
 
 import type { PreviewFormat } from '@foxleaf/core/items/fileTypes';
 
-import type { EditedSpan } from './format';
+import type { EditedSpan, Format } from './format';
 import type { Channel } from '../protocol/channel';
 import type { DocumentHost, OutlineEntry } from '../protocol/document';
 
 export interface PreviewOptions {
   /** An empty box with a size. The preview scrolls inside it. */
   readonly pane: HTMLElement;
-  readonly format: PreviewFormat;
+  /** Gives the article its class. */
+  readonly kind: PreviewFormat | 'book';
+  readonly format: Format;
   readonly source: Text;
   readonly app: Channel<DocumentHost>;
   /** The reader scrolled. `scrollTo` does not call it. */

@@ -1,3 +1,5 @@
+import { decodedAddress } from './markup';
+
 export interface TapActions {
   goToAnchor(id: string): void;
   follow(target: string): void;
@@ -6,14 +8,6 @@ export interface TapActions {
 }
 
 const COPIED_MS = 1500;
-
-function decoded(fragment: string): string {
-  try {
-    return decodeURIComponent(fragment);
-  } catch {
-    return fragment;
-  }
-}
 
 function copyCode(button: Element, actions: TapActions): void {
   actions.copy(button.closest('.code-card') as Element);
@@ -37,7 +31,7 @@ export function handleTaps(article: HTMLElement, actions: TapActions): void {
     cancel(event);
     const target = control.getAttribute('href');
     if (target === null) copyCode(control, actions);
-    else if (target.startsWith('#')) actions.goToAnchor(decoded(target.slice(1)));
+    else if (target.startsWith('#')) actions.goToAnchor(decodedAddress(target.slice(1)));
     else if (target) actions.follow(target);
   });
 }

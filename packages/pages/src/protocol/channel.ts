@@ -1,3 +1,5 @@
+import type { ByteRange } from '@foxleaf/core/storage/storage';
+
 /** Typed calls between the app and a page, over a bridge that carries only strings. */
 export interface Channel<Remote extends Methods<Remote>> {
   /** Sends at once and expects no answer. */
@@ -22,6 +24,12 @@ export const READY = 'ready';
 /** What the app does for every page. */
 export interface PartSupplier {
   loadPart(name: string): Promise<string>;
+}
+
+/** What the app does for a page that reads a file too large to be sent whole. */
+export interface FileSupplier {
+  /** Bytes of the file in hand, in base64. */
+  readRange(range: ByteRange): Promise<string>;
 }
 
 type Message =

@@ -1,6 +1,8 @@
-import type { PreviewFormat } from '@foxleaf/core/items/fileTypes';
+import type { BookFormat, PreviewFormat } from '@foxleaf/core/items/fileTypes';
 import type { TextChange } from '@foxleaf/core/saving/draft';
+import type { Opening } from '@foxleaf/core/search/readers';
 
+import type { FileSupplier } from './channel';
 import type { CommandName } from './commands';
 
 export type Mode = 'source' | 'preview' | 'split';
@@ -37,6 +39,12 @@ export interface OpenDocument {
   readonly focus: boolean;
 }
 
+/** Its bytes are asked for by range. Its `position` counts the characters before the screen. */
+export interface OpenBook extends Pick<OpenDocument, 'position' | 'query'> {
+  readonly format: BookFormat;
+  readonly size: number;
+}
+
 export interface OutlineEntry {
   /** From 1. */
   readonly level: number;
@@ -62,6 +70,7 @@ export interface DocumentPage {
   setLook(look: Look): void;
   /** Replaces whatever was open. */
   open(document: OpenDocument): void;
+  openBook(book: OpenBook): Promise<Opening>;
   setLayout(layout: Layout): void;
   /** `argument` is the file name that `image` links to. */
   run(command: CommandName, argument?: string): void;
@@ -80,7 +89,7 @@ export interface DocumentPage {
 }
 
 /** What the document page asks of the app. A reference names another item, as a document wrote it. */
-export interface DocumentHost {
+export interface DocumentHost extends FileSupplier {
   edited(change: TextChange): void;
   counted(counts: Counts): void;
   moved(position: number): void;

@@ -1,5 +1,7 @@
-import type { Opening, ReaderName } from '@foxleaf/core/search/readers';
-import type { ByteRange } from '@foxleaf/core/storage/storage';
+import type { ReaderName } from '@foxleaf/core/items/fileTypes';
+import type { Opening } from '@foxleaf/core/search/readers';
+
+import type { FileSupplier } from './channel';
 
 /** What the app asks of the hidden page that extracts text. */
 export interface ExtractionPage {
@@ -12,7 +14,4 @@ export interface ExtractionPage {
 }
 
 /** What that page asks of the app. */
-export interface ExtractionHost {
-  /** Bytes of the file in hand, in base64. */
-  readRange(range: ByteRange): Promise<string>;
-}
+export type ExtractionHost = FileSupplier;

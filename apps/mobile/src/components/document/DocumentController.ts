@@ -1,6 +1,7 @@
 import { delay } from '@foxleaf/core/async/pacing';
 import { createSerial } from '@foxleaf/core/async/serial';
-import { fileTypeOf } from '@foxleaf/core/items/fileTypes';
+import { type BookFormat, fileTypeOf } from '@foxleaf/core/items/fileTypes';
+import type { Item } from '@foxleaf/core/items/item';
 import { reasonFor } from '@foxleaf/core/refusal';
 import type { Draft } from '@foxleaf/core/saving/draft';
 import type { Channel } from '@foxleaf/pages/protocol/channel';
@@ -12,8 +13,9 @@ import type {
   Mode,
 } from '@foxleaf/pages/protocol/document';
 
+import { BookLink } from './BookLink';
 import { DraftLink } from './DraftLink';
-import { hasPreview, modeAfter, openingMode, tellLimit } from './modes';
+import { isTooLongToPreview, modeAfter, openingMode, previewOf, tellLimit } from './modes';
 import { follow, linkedPicture, linkedText } from '../../actions/linkedItems';
 import { createDocumentStore, UNOPENED } from '../../stores/documentStore';
 import { services } from '../../stores/services';
@@ -22,6 +24,8 @@ import type { PageChannel } from '../page/PageHost';
 
 /** How long Back waits for a busy page to hand over its last edits. */
 const LONGEST_SETTLE_MS = 3000;
+
+type Page = PageChannel<DocumentPage>;
 
 export interface DocumentRequest {
   readonly itemId: string;
@@ -32,9 +36,10 @@ export interface DocumentRequest {
 
 interface Session {
   readonly request: DocumentRequest;
-  readonly draft: Draft;
+  /** A book has none. */
+  readonly draft?: Draft;
   /** Absent until a page is ready, and made anew when that page dies. */
-  link?: DraftLink;
+  link?: DraftLink | BookLink;
   /** The preview has not yet said whether it shows what was searched for. */
   seeksHit?: boolean;
 }
@@ -43,13 +48,19 @@ interface Session {
 export class DocumentController {
   readonly store = createDocumentStore();
   private readonly inTurn = createSerial();
-  private readonly waiting: ((page: PageChannel<DocumentPage>) => void)[] = [];
-  private page: PageChannel<DocumentPage> | undefined;
+  private readonly waiting: ((page: Page) => void)[] = [];
+  private page: Page | undefined;
   private look: Look | undefined;
   private session: Session | undefined;
 
   readonly host: DocumentHost = {
-    edited: (change) => this.session?.link?.take(change),
+    edited: (change) => {
+      if (this.session?.link instanceof DraftLink) this.session.link.take(change);
+    },
+    readRange: (range) => {
+      if (this.session?.link instanceof BookLink) return this.session.link.read(range);
+      throw new Error('No book is open');
+    },
     counted: (counts) => this.store.setState({ counts }),
     found: (found) => {
       this.store.setState({ found });
@@ -83,7 +94,7 @@ export class DocumentController {
   readonly ask: Channel<DocumentPage>['ask'] = (name, ...args) =>
     new Promise((resolve) => this.onceShown((page) => resolve(page.ask(name, ...args))));
 
-  readonly attach = (page: PageChannel<DocumentPage>): void => {
+  readonly attach = (page: Page): void => {
     this.page = page;
     if (this.look) page.tell('setLook', this.look);
     this.present();
@@ -112,9 +123,10 @@ export class DocumentController {
 
   readonly setMode = (mode: Mode): void =>
     this.onceShown((page) => {
-      const item = this.session && services().library.item(this.session.request.itemId);
-      if (!item || !fileTypeOf(item).preview) return;
-      if (mode !== 'source' && !hasPreview(item)) return tellLimit('previewBytes');
+      const request = this.session?.request;
+      const item = request && services().library.item(request.itemId);
+      if (!item || !previewOf(item, request.editable)) return;
+      if (mode !== 'source' && isTooLongToPreview(item)) return tellLimit('previewBytes');
       page.takeKeyboard();
       this.arrange({ mode });
     });
@@ -130,15 +142,17 @@ export class DocumentController {
   }
 
   /** The controls are drawn before the document is, and a tap on one must not go astray. */
-  private onceShown(task: (page: PageChannel<DocumentPage>) => void): void {
+  private onceShown(task: (page: Page) => void): void {
     if (this.page && this.store.getState().shown) task(this.page);
     else this.waiting.push(task);
   }
 
   private async begin(request: DocumentRequest): Promise<void> {
     this.store.setState(UNOPENED);
+    const { library, drafts } = services();
+    const isBook = library.item(request.itemId)?.isTextual === false;
     try {
-      this.session = { request, draft: await services().drafts.open(request.itemId) };
+      this.session = { request, draft: isBook ? undefined : await drafts.open(request.itemId) };
     } catch (error) {
       const failure = reasonFor(error, "It couldn't be read just now. Nothing was changed.");
       return this.store.setState({ failure });
@@ -149,30 +163,47 @@ export class DocumentController {
   private present(): void {
     const { page, session } = this;
     const item = session && services().library.item(session.request.itemId);
-    if (!page || !item) return;
+    if (!page || !item || this.store.getState().failure) return;
+    const { book } = fileTypeOf(item);
+    page.takeKeyboard();
+    if (session.draft) this.presentText(page, session, item, session.draft);
+    else if (book) void this.presentBook(page, session, item, book);
+  }
 
+  private async presentBook(page: Page, session: Session, item: Item, format: BookFormat) {
+    const query = session.link ? null : (session.request.query ?? null);
+    const failure = await (session.link = new BookLink(item, page)).open(format, query);
+    if (this.session !== session) return;
+    if (failure) this.store.setState({ failure });
+    else this.markShown(page);
+  }
+
+  private presentText(page: Page, session: Session, item: Item, draft: Draft): void {
     const { editable, query = null, fresh = false } = session.request;
     const resumed = session.link !== undefined;
     const before = this.store.getState().layout;
     const mode = resumed ? before.mode : openingMode(item, session.request, before.mode);
     const layout = { ...before, mode };
-    const { language = 'plain', preview: format = null } = fileTypeOf(item);
-    session.link = new DraftLink(item.id, session.draft, page);
+    session.link = new DraftLink(item.id, draft, page);
     session.seeksHit = !resumed && query !== null && mode === 'preview';
 
-    page.takeKeyboard();
     page.tell('open', {
       text: session.link.text,
-      crlf: session.draft.lineEnd === '\r\n',
-      language,
-      format,
+      crlf: draft.lineEnd === '\r\n',
+      language: fileTypeOf(item).language ?? 'plain',
+      format: previewOf(item, editable),
       editable,
       layout,
       position: item.lastPosition,
       query: resumed ? null : query,
       focus: fresh,
     });
-    this.store.setState({ layout, shown: true });
+    this.store.setState({ layout });
+    this.markShown(page);
+  }
+
+  private markShown(page: Page): void {
+    this.store.setState({ shown: true });
     for (const task of this.waiting.splice(0)) task(page);
   }
 
@@ -182,6 +213,6 @@ export class DocumentController {
     this.session = undefined;
     this.waiting.length = 0;
     // A failed save shows on the item's row, and its text stays in memory.
-    session?.draft.close().catch(() => undefined);
+    session?.draft?.close().catch(() => undefined);
   }
 }

@@ -1,4 +1,4 @@
-import { fileTypeOf } from '@foxleaf/core/items/fileTypes';
+import { fileTypeOf, offers, type PreviewFormat } from '@foxleaf/core/items/fileTypes';
 import type { Item } from '@foxleaf/core/items/item';
 import { LIMITS } from '@foxleaf/core/limits';
 import { sizeLabel } from '@foxleaf/core/text/labels';
@@ -15,18 +15,23 @@ export function tellLimit(limit: keyof typeof LIMIT_MESSAGES): void {
   toast(LIMIT_MESSAGES[limit]);
 }
 
-export function hasPreview(item: Item): boolean {
-  return fileTypeOf(item).preview !== undefined && item.sizeBytes <= LIMITS.previewBytes;
+export function previewOf(item: Item, editable: boolean): PreviewFormat | null {
+  return editable && !offers(item, 'live') ? null : (fileTypeOf(item).preview ?? null);
 }
 
-/** A reader starts on the preview. A writer who goes from note to note keeps the mode. */
+export function isTooLongToPreview(item: Item): boolean {
+  return offers(item, 'live') && item.sizeBytes > LIMITS.previewBytes;
+}
+
+/** A reader starts where the type is best read. A writer who goes from note to note keeps the mode. */
 export function openingMode(
   item: Item,
   { editable, fresh }: { readonly editable: boolean; readonly fresh?: boolean },
   current: Mode,
 ): Mode {
-  if (fresh || !fileTypeOf(item).preview) return 'source';
-  return editable ? current : 'preview';
+  if (fresh || !previewOf(item, editable)) return 'source';
+  if (editable) return current;
+  return offers(item, 'previewFirst') ? 'preview' : 'source';
 }
 
 export function modeAfter(

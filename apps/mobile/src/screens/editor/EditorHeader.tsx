@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { fileTypeOf } from '@foxleaf/core/items/fileTypes';
+import { offers } from '@foxleaf/core/items/fileTypes';
 
 import { SaveChip } from './SaveChip';
 import { TitleField } from './TitleField';
@@ -39,12 +39,13 @@ export function EditorHeader({
   const mode = useStore(controller.store, ({ layout }) => layout.mode);
   if (!item) return null;
 
+  const isLive = offers(item, 'live');
   const showMore = (): void =>
     showItemMenu(item, [
-      ...wayfindingActions(controller, item),
-      ...exportActions(controller, item),
+      ...wayfindingActions(controller, item, mode),
+      ...(isLive ? exportActions(controller, item) : []),
     ]);
-  const modes = fileTypeOf(item).preview && (
+  const modes = isLive && (
     <Segmented
       label="Mode"
       options={MODES}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useLayoutEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -25,11 +25,17 @@ const MODES = [
 interface Props {
   readonly item: Item;
   readonly query?: string;
+  onFailure?(reason: string): void;
 }
 
-export function DocumentViewer({ item, query }: Props): ReactElement {
+export function DocumentViewer({ item, query, onFailure }: Props): ReactElement {
   const { controller, leave } = useDocumentController(true);
   const mode = useStore(controller.store, ({ layout }) => layout.mode);
+  const failure = useStore(controller.store, (state) => state.failure);
+  useLayoutEffect(() => {
+    if (failure !== null) onFailure?.(failure);
+  }, [failure, onFailure]);
+
   const showMore = (): void => showItemMenu(item, exportActions(controller, item));
   return (
     <Screen>

@@ -26,10 +26,10 @@ export function ReadingBar({ controller, item }: Props): ReactElement {
   const edit = (): Promise<void> => controller.settle().then(() => editItem(item));
   return (
     <View style={[styles.bar, { borderColor: colors.line }]}>
-      {wayfindingActions(controller, item).map(({ label, icon, run }) => (
+      {wayfindingActions(controller, item, mode).map(({ label, icon, run }) => (
         <IconButton key={label} icon={icon} label={label} onPress={run} />
       ))}
-      {mode === 'source' && (
+      {item.isTextual && mode === 'source' && (
         <Tappable
           role="switch"
           aria-checked={wrap}
@@ -43,7 +43,9 @@ export function ReadingBar({ controller, item }: Props): ReactElement {
           />
         </Tappable>
       )}
-      <Button label="Edit" icon="edit" variant="plain" onPress={edit} style={styles.edit} />
+      {item.isTextual && (
+        <Button label="Edit" icon="edit" variant="plain" onPress={edit} style={styles.edit} />
+      )}
     </View>
   );
 }

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { fileTypeOf } from '@foxleaf/core/items/fileTypes';
-import { shownNameOf } from '@foxleaf/core/items/item';
 import { LIMITS } from '@foxleaf/core/limits';
 import { sizeLabel } from '@foxleaf/core/text/labels';
 
+import { BookViewer } from './BookViewer';
 import { DocumentViewer } from './DocumentViewer';
 import { FileCard } from './FileCard';
+import { FileScreen } from './FileScreen';
 import { PdfViewer } from './PdfViewer';
 import { openWith } from '../../actions/handOff';
-import { showItemMenu } from '../../actions/itemActions';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import type { ScreenProps } from '../../navigation/routes';
 import { useItem } from '../../stores/libraryStore';
 
@@ -25,33 +24,29 @@ export function ViewerScreen({ route: { params } }: ScreenProps<'Viewer'>): Reac
     return <DocumentViewer item={item} query={params.query} />;
   }
 
-  const isPdf = fileTypeOf(item).filter === 'pdfs';
-  return (
-    <Screen>
-      <ScreenHeader
-        title={shownNameOf(item)}
-        right={
-          <>
-            {isPdf && (
-              <IconButton icon="openWith" label="Open with…" onPress={() => openWith(item)} />
-            )}
-            <IconButton icon="more" label="More" onPress={() => showItemMenu(item)} />
-          </>
-        }
-      />
-      {isPdf ? (
+  const { book, filter } = fileTypeOf(item);
+  if (book) {
+    return (
+      <BookViewer key={`${item.storagePath} ${params.query}`} item={item} query={params.query} />
+    );
+  }
+  if (filter === 'pdfs') {
+    const handOff = (
+      <IconButton icon="openWith" label="Open with…" onPress={() => openWith(item)} />
+    );
+    return (
+      <FileScreen item={item} action={handOff}>
         <PdfViewer
           key={`${item.storagePath} ${params.page}`}
           item={item}
           firstPage={params.page ?? item.lastPosition}
         />
-      ) : (
-        <FileCard
-          key={item.storagePath}
-          item={item}
-          notice={item.isTextual ? TOO_LONG : undefined}
-        />
-      )}
-    </Screen>
+      </FileScreen>
+    );
+  }
+  return (
+    <FileScreen item={item}>
+      <FileCard key={item.storagePath} item={item} notice={item.isTextual ? TOO_LONG : undefined} />
+    </FileScreen>
   );
 }

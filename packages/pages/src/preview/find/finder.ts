@@ -115,6 +115,7 @@ export class Finder {
   }
 
   private textOf(block: Block): string {
+    if (block.text) return block.text();
     const text = this.texts.get(block.key) ?? readText(parseInert(block.html())).text;
     this.texts.set(block.key, text);
     return text;

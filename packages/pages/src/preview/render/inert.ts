@@ -5,7 +5,7 @@ let inert: Document;
 let uses = 0;
 
 /** Not a guard: Chromium logs a policy error for an event attribute, even in an inert document. */
-function withoutHandlers(html: string): string {
+export function withoutHandlers(html: string): string {
   if (!/\bon[a-z]{3,30}\s*=/i.test(html)) return html;
   return html.replace(/<[a-z][^<>]*/gi, (tag) =>
     tag.replace(

@@ -1,6 +1,7 @@
 import createPurifier from 'dompurify';
 
 import { parseInert } from './inert';
+import { drawingUrl } from '../markup';
 
 const words = (list: string): string[] => list.trim().split(/\s+/);
 
@@ -8,7 +9,9 @@ const TAGS = words(`
   a abbr address b bdi bdo big blockquote br caption center cite code col colgroup dd del details
   dfn div dl dt em figcaption figure font h1 h2 h3 h4 h5 h6 hr i img input ins kbd li mark ol p pre
   q rp rt ruby s samp section small span strike strong sub summary sup table tbody td tfoot th
-  thead time tr tt u ul var wbr`);
+  thead time tr tt u ul var wbr
+  math mfrac mi mmultiscripts mn mo mover mpadded mphantom mprescripts mroot mrow ms mspace msqrt
+  mstyle msub msubsup msup mtable mtd mtext mtr munder munderover`);
 
 /** Any other tag that is not allowed leaves its content behind. */
 export const DROPPED_WHOLE = words(`
@@ -17,10 +20,11 @@ export const DROPPED_WHOLE = words(`
 const ATTRIBUTES = words(`
   align alt aria-hidden aria-label checked class color colspan dir height href id lang name open
   reversed role rowspan scope span src start style title type valign value width
+  accent display displaystyle linethickness mathvariant stretchy
   data-continued data-continues data-math data-md data-number data-task`);
 
 /** Formats prefix their classes, so that a note cannot borrow the editor's or the engine's. */
-const FORMAT_CLASS = /^(tex$|(md|tex|language|math)-)/;
+const FORMAT_CLASS = /^(tex$|(md|tex|doc|language|math)-)/;
 
 /** Longhands that take no address and cannot lift an element out of the text. */
 const SAFE_PROPERTY = new RegExp(
@@ -68,10 +72,9 @@ function narrow(element: HTMLElement): void {
 
 /** As a picture, an inline drawing can run nothing, load nothing and style only itself. */
 function asPicture(drawing: Element): void {
-  const svg = new XMLSerializer().serializeToString(drawing).replace(/\p{Cs}/gu, '');
   const picture = drawing.ownerDocument.createElement('img');
   picture.alt = drawing.querySelector('title')?.textContent ?? '';
-  picture.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  picture.src = drawingUrl(new XMLSerializer().serializeToString(drawing));
   drawing.replaceWith(picture);
 }
 

@@ -1,3 +1,4 @@
+import { pinToTop } from './pinned';
 import { type Rest, whenAtRest } from './rest';
 import { type Draw, Strip } from './strip';
 import { Track } from './track';
@@ -21,6 +22,7 @@ export class Stage {
   readonly rest: Rest;
   readonly scroller: HTMLElement;
   private readonly sizes: ResizeObserver;
+  private readonly pinned?: HTMLElement;
 
   constructor(article: HTMLElement, content: BlockDocument, host: StageHost) {
     const track = create('div', 'preview-track', article);
@@ -48,6 +50,7 @@ export class Stage {
     });
 
     keepPartsInLine(scroller);
+    if (content.pinnedHtml) this.pinned = pinToTop(content.pinnedHtml, scroller, strip);
 
     // The browser would glide to an end of the track, which is only an estimate of the document's.
     scroller.tabIndex = 0;
@@ -85,10 +88,11 @@ export class Stage {
 
     const box = element.getBoundingClientRect();
     const pane = this.scroller.getBoundingClientRect();
-    if (depth !== undefined || box.top < pane.top || box.bottom > pane.bottom) {
+    const top = pane.top + (this.pinned?.offsetHeight ?? 0);
+    if (depth !== undefined || box.top < top || box.bottom > pane.bottom) {
       viewport.showElement(element, depth ?? 0.3);
     }
-    const frame = element.closest('pre, .table-frame');
+    const frame = this.pinned ? this.scroller : element.closest('pre, .table-frame');
     if (frame && (box.left < pane.left || box.right > pane.right - 40)) {
       frame.scrollLeft += box.left - pane.left - pane.width / 3;
     }

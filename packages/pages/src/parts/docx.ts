@@ -1,0 +1,1 @@
+export { readDocx as readBook } from '../preview/books/docx';

@@ -1,0 +1,1 @@
+export { readEpub as readBook } from '../preview/books/epub';
