@@ -1,6 +1,7 @@
 import { fileTypeOf } from './fileTypes';
 import type { Item } from './item';
 import { foldName, nameKey, splitFileName } from './names';
+import { decodePercentEscapes } from '../text/url';
 
 type Wanted = 'any' | 'text' | 'picture';
 
@@ -34,19 +35,11 @@ function lookupFor(items: readonly Item[]): Map<string, Item[]> {
   return lookup;
 }
 
-function unescaped(address: string): string {
-  try {
-    return decodeURIComponent(address);
-  } catch {
-    return address;
-  }
-}
-
 /** As written first, since `C# notes` and `100%25` are names too. The library has no folders. */
 function readings(reference: string): string[] {
   const target = reference.trim().replace(/^\[\[|\|.*$|\]\]$/g, '');
   const address = target.replace(/[#?].*$/, '');
-  return [target, target.replace(/#[^#]*$/, ''), address, unescaped(address)]
+  return [target, target.replace(/#[^#]*$/, ''), address, decodePercentEscapes(address)]
     .map((path) => path.split(/[/\\]/).pop()?.trim() ?? '')
     .filter((fileName) => fileName !== '')
     .map((fileName) => nameKey(splitFileName(fileName)));

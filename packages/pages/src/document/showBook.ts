@@ -10,6 +10,9 @@ import type { Preview } from '../preview/preview';
 import type { Channel } from '../protocol/channel';
 import type { DocumentHost, OpenBook } from '../protocol/document';
 
+/** Keeps a chapter's title off the top edge. */
+const HEADING_DEPTH = 0.03;
+
 /** A book has no source, so it is a preview and nothing else. */
 export function showBook(
   app: Channel<DocumentHost>,
@@ -43,7 +46,7 @@ export function showBook(
     restyle: preview.restyle,
     focus,
     jumpTo(target) {
-      preview.scrollTo(target);
+      preview.scrollTo(target, HEADING_DEPTH);
       outbox.moved();
     },
     settle() {

@@ -36,6 +36,8 @@ export function createPreview(options: PreviewOptions): Preview {
   let visible = false;
   let frame = 0;
   let due: Due = {};
+  /** The last jump. Until the reader moves on, it is made again when a picture pushes the text. */
+  let aim: (() => void) | undefined;
 
   const linkedText: FormatHost['linkedText'] = (reference) => app.ask('linkedText', reference);
   const content = format(source, { linkedText, refresh: () => defer({ refresh: true }) });
@@ -57,12 +59,18 @@ export function createPreview(options: PreviewOptions): Preview {
   article.setAttribute('aria-label', 'Preview');
   const stage: Stage = new Stage(article, content, {
     ready,
-    onScroll,
+    onScroll() {
+      aim = undefined;
+      onScroll();
+    },
     onRest: () => finder.recount(),
     draw(block, outdated) {
       const { element, finished } = renderBlock(block, setting, outdated);
       finder.decorate(element);
-      void finished.then(() => finder.decorate(element));
+      void finished.then(() => {
+        finder.decorate(element);
+        if (aim && !outdated && element.querySelector('.picture')) defer({ move: aim });
+      });
       return element;
     },
   });
@@ -70,7 +78,7 @@ export function createPreview(options: PreviewOptions): Preview {
   const finder = new Finder(content, strip, {
     report: (status) => app.tell('found', status),
     reveal(position, pick) {
-      move(() => stage.reveal(position, pick));
+      move((aim = () => stage.reveal(position, pick)));
       onScroll();
     },
   });
@@ -131,7 +139,7 @@ export function createPreview(options: PreviewOptions): Preview {
       if (position === null) return;
       const name = CSS.escape(ANCHOR_PREFIX + id);
       const target = (block: Element) => block.querySelector(`#${name}, [name=${name}]`);
-      move(() => stage.reveal(position, target, 0.02));
+      move((aim = () => stage.reveal(position, target, 0.02)));
       onScroll();
     },
   });
@@ -139,6 +147,7 @@ export function createPreview(options: PreviewOptions): Preview {
   return {
     edit(edited, span) {
       source = edited;
+      aim = undefined;
       defer({ span: due.span ? joinSpans(due.span, span) : span });
     },
     setVisible(showing) {
@@ -155,6 +164,7 @@ export function createPreview(options: PreviewOptions): Preview {
     },
     scrollTo(position, depth = 0) {
       const idle = frame === 0;
+      aim = () => viewport.show(position, depth);
       defer({ goal: { position, depth }, move: undefined });
       // Scroll sync must not lag a frame behind the other pane.
       if (idle) ready();

@@ -1,4 +1,4 @@
-import { decodedAddress } from './markup';
+import { decodePercentEscapes } from '@foxleaf/core/text/url';
 
 export interface TapActions {
   goToAnchor(id: string): void;
@@ -31,7 +31,7 @@ export function handleTaps(article: HTMLElement, actions: TapActions): void {
     cancel(event);
     const target = control.getAttribute('href');
     if (target === null) copyCode(control, actions);
-    else if (target.startsWith('#')) actions.goToAnchor(decodedAddress(target.slice(1)));
+    else if (target.startsWith('#')) actions.goToAnchor(decodePercentEscapes(target.slice(1)));
     else if (target) actions.follow(target);
   });
 }

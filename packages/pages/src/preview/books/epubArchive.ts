@@ -3,11 +3,11 @@ import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-brow
 
 import { createSerial } from '@foxleaf/core/async/serial';
 import { LIMITS } from '@foxleaf/core/limits';
+import { decodePercentEscapes } from '@foxleaf/core/text/url';
 import { openZip } from '@foxleaf/core/zip/openZip';
 import type { ByteSource } from '@foxleaf/core/zip/source';
 import { ZipError } from '@foxleaf/core/zip/zipError';
 
-import { decodedAddress } from '../markup';
 import { parseXhtml } from '../passages/xhtml';
 
 export interface EpubArchive {
@@ -30,11 +30,11 @@ const keyOf = (path: string): string => path.normalize().toLowerCase();
 export function locate(href: string, base = ''): { path: string; fragment: string } {
   const [, file = '', fragment = ''] = /^([^?#]*)[^#]*#?([^]*)/.exec(href.trim()) ?? [];
   const steps = file.startsWith('/') ? [] : base.split('/').slice(0, -1);
-  for (const step of decodedAddress(file).split(/[/\\]/)) {
+  for (const step of decodePercentEscapes(file).split(/[/\\]/)) {
     if (step === '..') steps.pop();
     else if (step && step !== '.') steps.push(step);
   }
-  return { path: file ? keyOf(steps.join('/')) : base, fragment: decodedAddress(fragment) };
+  return { path: file ? keyOf(steps.join('/')) : base, fragment: decodePercentEscapes(fragment) };
 }
 
 export const CONTAINER = 'meta-inf/container.xml';

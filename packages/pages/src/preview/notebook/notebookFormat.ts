@@ -1,9 +1,11 @@
 import './notebook.css';
 
+import { decodePercentEscapes } from '@foxleaf/core/text/url';
+
 import { asPrinted, type Bundle, type Cell, type Output, parseNotebook } from './cells';
 import type { Format } from '../format';
 import { renderMarkdown } from '../markdown/renderMarkdown';
-import { codeHtml, decodedAddress, drawingUrl, escapeHtml, pictureHtml } from '../markup';
+import { codeHtml, drawingUrl, escapeHtml, pictureHtml } from '../markup';
 import { cutIntoPassages } from '../passages/cut';
 import { noticeDocument, noticeHtml } from '../passages/fixedDocument';
 import type { Passage } from '../passages/passage';
@@ -53,7 +55,7 @@ function withAttachments(html: string, { attachments }: Cell): HTMLElement {
   const root = parseInert(html);
   for (const image of root.querySelectorAll('img[src^="attachment:"]')) {
     const name = (image.getAttribute('src') ?? '').replace('attachment:', '');
-    const url = pictureUrl(attachments.get(name) ?? attachments.get(decodedAddress(name)));
+    const url = pictureUrl(attachments.get(name) ?? attachments.get(decodePercentEscapes(name)));
     if (url) image.setAttribute('src', url);
   }
   return root;

@@ -55,7 +55,7 @@
 }
 
 /* These pictures were made for white paper, and many are black lines on nothing. */
-:is(.preview-book, .preview-html, .preview-notebook, .preview-svg) img {
+[data-theme='dark'] :is(.preview-book, .preview-html, .preview-notebook) img {
   border-radius: 4px;
   background: #fff;
 }
@@ -68,9 +68,9 @@
   padding: 12px;
   border: 1px solid var(--line);
   border-radius: 12px;
+  background: #fff;
 }
 
-/* Shows white shapes as well as black ones, and which parts are clear. */
-.preview-svg figure img {
-  background: repeating-conic-gradient(#e2e2e2 0 25%, #ececec 0 50%) 0 0 / 20px 20px;
+.preview-svg figure.doc-pale img {
+  background: #808080;
 }

@@ -8,6 +8,15 @@ import { parseInert, withoutHandlers } from '../render/inert';
 /** A drawing copied out of a web page has none, and is no picture without it. */
 const LACKS_NAMESPACE = /<svg(?=[\s>])(?![^>]*\sxmlns\s*=)/;
 
+const PAINT = /\b(?:fill|stroke|color)\s*[=:]\s*["']?(?!none|currentcolor)([#\w]+)/gi;
+const WHITE = /^(white|#fff|#(f[\da-f]){3})$/i;
+
+/** A logo made for dark pages would vanish on paper. */
+function isAllWhite(svg: string): boolean {
+  const paints = Array.from(svg.matchAll(PAINT), ([, paint = '']) => paint);
+  return paints.length > 0 && paints.every((paint) => WHITE.test(paint));
+}
+
 /** The labels again as text, for Find and for screen readers. */
 function labelsHtml(drawing: Element): string {
   const labels = [...drawing.querySelectorAll('text')]
@@ -28,7 +37,8 @@ export const svgFormat: Format = (source) => {
     return noticeDocument('This drawing is damaged: it is not valid SVG. Source shows its text.');
   }
   const title = drawing.querySelector(':scope > title')?.textContent ?? 'Drawing';
-  const html = `<figure>${pictureHtml('drawing', title)}</figure>${labelsHtml(drawing)}`;
+  const ground = isAllWhite(svg) ? ' class="doc-pale"' : '';
+  const html = `<figure${ground}>${pictureHtml('drawing', title)}</figure>${labelsHtml(drawing)}`;
   return {
     ...passageDocument(cutIntoPassages(parseInert(html)), svg),
     picture: async () => drawingUrl(new XMLSerializer().serializeToString(drawing)),
