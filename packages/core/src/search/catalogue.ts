@@ -4,10 +4,11 @@ import { digest } from './digest';
 import { hasText, INDEX_FOLDER, nameLowerOf, type SearchIndexEntry, stampOf } from './entry';
 import { EntryKeys } from './entryKeys';
 import { extractedName } from './extractedText';
+import { createIndexPacer } from './pacer';
 import type { IndexChange } from './searchIndex';
 import { cutOut, shardName, Shards } from './shards';
 import { Emitter } from '../async/emitter';
-import { createPacer, type Pace } from '../async/pacing';
+import type { Pace } from '../async/pacing';
 import { createSerial } from '../async/serial';
 import type { Item } from '../items/item';
 import type { Library } from '../library/library';
@@ -46,7 +47,7 @@ export class Catalogue {
   /** Reads every entry, once, and compares them with the library. */
   load(): Promise<void> {
     return (this.loading ??= this.inTurn(async () => {
-      const pace = createPacer();
+      const pace = createIndexPacer();
       this.takeIn(await this.keys.readRest(pace));
       await pace();
       for (const id of this.entries.keys()) if (!this.library.item(id)) this.forget(id);
@@ -98,7 +99,7 @@ export class Catalogue {
     void this.load();
     const succeeds = (task: Promise<void>) => task.then(() => true).catch(() => false);
     return this.inTurn(async () => {
-      const pace = createPacer();
+      const pace = createIndexPacer();
       const placed = await succeeds(this.shards.write());
       const listed = await succeeds(this.keys.write(this.library.items(), this.entries, pace));
       await succeeds(this.sweep());
@@ -109,7 +110,7 @@ export class Catalogue {
   /** If the app died before the index followed a save, the first screen is put right at once. */
   private async loadTop(): Promise<void> {
     this.takeIn(await this.keys.readTop());
-    const pace = createPacer();
+    const pace = createIndexPacer();
     for (const item of this.library.items().slice(0, FIRST_SCREEN_ROWS)) {
       const isQuick = item.kind !== 'imported' && item.sizeBytes <= QUICK_BYTES;
       if (isQuick && !this.isCurrent(item)) await this.remake(item.id, pace);

@@ -4,8 +4,8 @@ import type { Catalogue } from './catalogue';
 import { checksum } from './checksum';
 import type { SearchIndexEntry } from './entry';
 import { extractedPath } from './extractedText';
+import { createIndexPacer } from './pacer';
 import { PAGE_BREAK, type PageSource, readerFor } from './readers';
-import { createPacer } from '../async/pacing';
 import type { ReaderName } from '../items/fileTypes';
 import type { Item } from '../items/item';
 import { LIMITS } from '../limits';
@@ -65,7 +65,7 @@ function nextInLine({ library, entries, waiting }: Catalogue): Item | undefined 
 /** False when it could not be written. */
 async function record(catalogue: Catalogue, item: Item, learnt: Partial<SearchIndexEntry>) {
   catalogue.learn(item, learnt);
-  await catalogue.refresh(item.id, createPacer());
+  await catalogue.refresh(item.id, createIndexPacer());
   return catalogue.write();
 }
 

@@ -2,8 +2,8 @@ import type { Catalogue } from './catalogue';
 import type { Content } from './content';
 import { hasText, nameLowerOf, type SearchIndexEntry } from './entry';
 import { createMatcher, type Matcher } from './matcher';
+import { createIndexPacer } from './pacer';
 import type { Hit, Results, SearchOptions } from './searchIndex';
-import { createPacer } from '../async/pacing';
 import { fileTypeOf } from '../items/fileTypes';
 import type { Item } from '../items/item';
 import { fold } from '../text/fold';
@@ -26,7 +26,7 @@ export class Query {
   private readonly hits = new Map<string, Hit>();
   private readonly onDisk = new Map<number, { item: Item; entry: SearchIndexEntry }[]>();
   private readonly unindexed: Item[] = [];
-  private readonly pace = createPacer();
+  private readonly pace = createIndexPacer();
   private readonly needle: string;
   private readonly match: Matcher;
   private unsearched = 0;

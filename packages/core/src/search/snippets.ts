@@ -1,10 +1,11 @@
 import type { Catalogue } from './catalogue';
 import { stampOf } from './entry';
 import { readExtracted } from './extractedText';
+import { createIndexPacer } from './pacer';
 import { PAGE_BREAK, readerFor } from './readers';
 import type { Hit, SearchIndex, Snippet } from './searchIndex';
 import { snippetAround } from './snippetText';
-import { createPacer, type Pace } from '../async/pacing';
+import type { Pace } from '../async/pacing';
 import { createSerial } from '../async/serial';
 import { LIMITS } from '../limits';
 import { fold, Folding, type Span } from '../text/fold';
@@ -30,7 +31,7 @@ export function createSnippets(catalogue: Catalogue): SearchIndex['snippet'] {
   const { library, entries } = catalogue;
   const remembered = new Map<string, Snippet>();
   const inTurn = createSerial();
-  const pace = createPacer();
+  const pace = createIndexPacer();
 
   async function fromPages({ item, query }: Hit, first: Span): Promise<Snippet | null> {
     const text = await readExtracted(library.storage, item, entries.get(item.id) ?? {});
@@ -43,7 +44,7 @@ export function createSnippets(catalogue: Catalogue): SearchIndex['snippet'] {
     const span = await unfold(text, first, pace);
     if (!span) return null;
     const page = text.slice(0, span.from).split(PAGE_BREAK).length - 1;
-    return { ...snippetAround(text, span, query), page };
+    return { ...snippetAround(text, span, query), page: readerFor(item) === 'pdf' ? page : null };
   }
 
   async function fromText({ item, query }: Hit, first: Span, bytes: number) {

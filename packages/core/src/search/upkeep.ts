@@ -1,7 +1,7 @@
 import type { Catalogue } from './catalogue';
 import { nameLowerOf } from './entry';
+import { createIndexPacer } from './pacer';
 import type { Unsubscribe } from '../async/emitter';
-import { createPacer } from '../async/pacing';
 import type { Item } from '../items/item';
 import type { LibraryEvent } from '../library/library';
 
@@ -40,7 +40,7 @@ export class Upkeep {
   }
 
   async flush(): Promise<void> {
-    const pace = createPacer();
+    const pace = createIndexPacer();
     for (const id of [...this.resting.keys(), ...this.urgent]) {
       this.endRest(id);
       await this.catalogue.refresh(id, pace);
@@ -125,7 +125,7 @@ export class Upkeep {
     this.catchingUp = true;
     const { catalogue, urgent } = this;
     await catalogue.load();
-    const pace = createPacer();
+    const pace = createIndexPacer();
     const isDue = (id: string): boolean =>
       !this.closed && catalogue.stale.has(id) && !this.resting.has(id);
     const update = async (id: string): Promise<void> => {

@@ -42,8 +42,8 @@ export function ResultList({ rows }: { readonly rows: readonly ResultRow[] }): R
       data={rows}
       keyExtractor={keyOf}
       renderItem={drawRow}
-      initialNumToRender={7}
-      maxToRenderPerBatch={4}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
