@@ -16,7 +16,7 @@ export type Reader = (file: RemoteFile) => Promise<PagedText | FileFault>;
 export function pagesOf<Part>(parts: readonly Part[], textOf: (part: Part) => string): PagedText {
   return {
     pageCount: parts.length,
-    page: async (index) => textOf(parts[index] as Part),
+    page: (index) => Promise.resolve(textOf(parts[index] as Part)),
     async close() {},
   };
 }

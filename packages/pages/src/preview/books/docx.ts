@@ -51,9 +51,9 @@ export const readDocx: BookReader = async (file) => {
   if (!(await fitsUnpacked(bytes))) return 'unpacksTooLarge';
 
   const pictures: (() => Promise<string>)[] = [];
-  const convertImage = mammoth.images.imgElement(async (image) => {
+  const convertImage = mammoth.images.imgElement((image) => {
     const read = async () => `data:${image.contentType};base64,${await image.readAsBase64String()}`;
-    return { src: `Picture ${pictures.push(read)}` };
+    return Promise.resolve({ src: `Picture ${pictures.push(read)}` });
   });
   const { value } = await mammoth.convertToHtml(
     { arrayBuffer: bytes.buffer as ArrayBuffer },

@@ -1,5 +1,5 @@
-import type { FileFault } from '@foxleaf/core/search/readers';
 import type { BookFormat } from '@foxleaf/core/items/fileTypes';
+import type { FileFault } from '@foxleaf/core/search/readers';
 
 import type { Book, BookReader } from './book';
 import { loadPart } from '../../bridge/connect';

@@ -41,6 +41,6 @@ export const svgFormat: Format = (source) => {
   const html = `<figure${ground}>${pictureHtml('drawing', title)}</figure>${labelsHtml(drawing)}`;
   return {
     ...passageDocument(cutIntoPassages(parseInert(html)), svg),
-    picture: async () => drawingUrl(new XMLSerializer().serializeToString(drawing)),
+    picture: () => Promise.resolve(drawingUrl(new XMLSerializer().serializeToString(drawing))),
   };
 };
