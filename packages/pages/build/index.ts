@@ -4,6 +4,7 @@ import path from 'node:path';
 import { bundle } from './bundle';
 import { cMaps } from './cMaps';
 import { pageHtml } from './pageHtml';
+import { getToolbars } from '../src/editor/commands/commandTable';
 
 const ROOT = path.join(__dirname, '..');
 const DIST = path.join(ROOT, 'dist');
@@ -41,7 +42,8 @@ async function buildAll(): Promise<void> {
   await writeFile(
     path.join(DIST, 'index.js'),
     `const loaders = {\n${loaders.join('\n')}\n};\n` +
-      'export const loadBuilt = async (name) => (await loaders[name]()).default.text;\n',
+      'export const loadBuilt = async (name) => (await loaders[name]()).default.text;\n' +
+      `export const toolbars = ${JSON.stringify(getToolbars())};\n`,
   );
 }
 

@@ -1,9 +1,11 @@
 import { markedText, stateOf } from './markedText';
 import { createRandom } from '../../../bench/inputs/random';
-import { codeCommands } from '../../../packages/pages/src/editor/commands/codeCommands';
-import { latexCommands } from '../../../packages/pages/src/editor/commands/latexCommands';
-import { markdownCommands } from '../../../packages/pages/src/editor/commands/markdownCommands';
-import { textCommands } from '../../../packages/pages/src/editor/commands/textCommands';
+import { getCommands, getToolbars } from '../../../packages/pages/src/editor/commands/commandTable';
+
+const codeCommands = getCommands('code');
+const latexCommands = getCommands('latex');
+const markdownCommands = getCommands('markdown');
+const textCommands = getCommands('text');
 
 const after = (edit, marked, argument) => markedText(edit(stateOf(marked), argument).state);
 
@@ -179,4 +181,17 @@ test('no format loses a letter or breaks the selection, and one undo takes it ba
       ]).toEqual([label, letters(state), state.sliceDoc()]);
     }
   }
+});
+
+describe('toolbars', () => {
+  const listLabels = (syntax) => getToolbars()[syntax].map(({ label }) => label);
+
+  test('code has only the buttons that need no markup', () => {
+    expect(listLabels('code')).toEqual(['Undo', 'Redo', 'Indent', 'Outdent']);
+  });
+
+  test('a button shows only in a syntax that has an edit for it', () => {
+    expect(listLabels('latex')).toContain('Fraction');
+    expect(listLabels('markdown')).not.toContain('Fraction');
+  });
 });

@@ -131,7 +131,7 @@ export const icons = {
   outline: ListTree,
   preview: Eye,
   wrap: TextWrap,
-  // Toolbar, by command name
+  // Toolbar
   undo: Undo2,
   redo: Redo2,
   indent: ListIndentIncrease,

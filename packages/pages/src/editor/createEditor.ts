@@ -2,13 +2,13 @@ import { history, selectAll } from '@codemirror/commands';
 import { Compartment, EditorState, type Extension, Text } from '@codemirror/state';
 import { EditorView, keymap, placeholder } from '@codemirror/view';
 
+import type { CommandName } from './commands/commandTable';
 import { hangingIndent } from './hangingIndent';
 import { editingKeys, runEdit } from './keys';
 import { matchMarks } from './matchMarks';
 import { keepCursorInView } from './place';
 import { syntaxOf } from './syntaxes';
 import { editorTheme } from './theme';
-import type { CommandName } from '../protocol/commands';
 import type { OpenDocument } from '../protocol/document';
 
 interface EditorOptions extends Pick<OpenDocument, 'text' | 'language' | 'editable' | 'position'> {

@@ -2,7 +2,7 @@ import { defaultKeymap, historyKeymap } from '@codemirror/commands';
 import type { Extension } from '@codemirror/state';
 import { EditorView, keymap } from '@codemirror/view';
 
-import type { Commands } from './commands/codeCommands';
+import type { Commands } from './commands/commandTable';
 import type { Edit } from './commands/edit';
 
 export function runEdit(view: EditorView, edit: Edit | undefined, argument?: string): boolean {

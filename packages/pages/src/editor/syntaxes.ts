@@ -3,10 +3,7 @@ import { type Extension, StateEffect } from '@codemirror/state';
 import { EditorView, highlightSpecialChars, lineNumbers, ViewPlugin } from '@codemirror/view';
 import { classHighlighter } from '@lezer/highlight';
 
-import { codeCommands, type Commands } from './commands/codeCommands';
-import { latexCommands } from './commands/latexCommands';
-import { markdownCommands } from './commands/markdownCommands';
-import { textCommands } from './commands/textCommands';
+import { type Commands, getCommands } from './commands/commandTable';
 import { directionPerLine } from './direction';
 import { loadLanguage } from './highlight';
 import { latexCompletion } from './latex/completion';
@@ -33,13 +30,13 @@ const typingHelp = EditorView.contentAttributes.of({
 
 const PROSE = new Map<string, Syntax>(
   Object.entries({
-    text: { commands: textCommands, extension: [prose, typingHelp] },
+    text: { commands: getCommands('text'), extension: [prose, typingHelp] },
     markdown: {
-      commands: markdownCommands,
+      commands: getCommands('markdown'),
       extension: [prose, typingHelp, markupColouring(MARKDOWN_RULES, codeFences)],
     },
     latex: {
-      commands: latexCommands,
+      commands: getCommands('latex'),
       extension: [
         prose,
         markupColouring(LATEX_RULES, verbatimBlocks),
@@ -64,7 +61,7 @@ function codeColouring(name: string): Extension {
 export function syntaxOf(language: string): Syntax {
   return (
     PROSE.get(language) ?? {
-      commands: codeCommands,
+      commands: getCommands('code'),
       extension: [lineNumbers(), highlightSpecialChars(), codeColouring(language)],
     }
   );

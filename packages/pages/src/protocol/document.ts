@@ -3,7 +3,7 @@ import type { TextChange } from '@foxleaf/core/saving/draft';
 import type { Opening } from '@foxleaf/core/search/readers';
 
 import type { FileSupplier } from './channel';
-import type { CommandName } from './commands';
+import type { CommandName } from '../editor/commands/commandTable';
 
 export type Mode = 'source' | 'preview' | 'split';
 

@@ -2,15 +2,17 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { fileNameOf } from '@foxleaf/core/items/item';
-import type { CommandName } from '@foxleaf/pages/protocol/commands';
+import { type ToolbarButton, toolbars } from '@foxleaf/pages/built';
 
-import { toolbarButtons } from './toolbarButtons';
 import type { DocumentController } from '../../components/document/DocumentController';
 import { IconButton } from '../../components/IconButton';
 import { importPicture } from '../../stores/importStore';
 import { space } from '../../theme/metrics';
 
-async function press(controller: DocumentController, command: CommandName): Promise<void> {
+async function runCommand(
+  controller: DocumentController,
+  command: ToolbarButton['command'],
+): Promise<void> {
   if (command === 'image') {
     const picture = await importPicture();
     if (picture) controller.tell('run', command, fileNameOf(picture));
@@ -34,13 +36,13 @@ export const Toolbar = memo(function Toolbar({ controller, language }: Props): R
       style={styles.toolbar}
       contentContainerStyle={styles.buttons}
     >
-      {toolbarButtons(language).map(({ command, label }) => (
+      {(toolbars[language] ?? toolbars.code).map(({ command, label, icon }) => (
         <IconButton
           key={command}
-          icon={command}
+          icon={icon}
           label={label}
           size={20}
-          onPress={() => press(controller, command)}
+          onPress={() => runCommand(controller, command)}
         />
       ))}
     </ScrollView>

@@ -1,4 +1,4 @@
-import { codeCommands, type Commands } from './codeCommands';
+import { indentLines, insertNewline, outdentLines } from './codeCommands';
 import {
   blockSnippet,
   change,
@@ -10,21 +10,20 @@ import {
 } from './edit';
 import { toggleMark } from './inline';
 import { continueList, liftFromNumber, linesToMark, nestUnderNumber } from './lists';
-import { textCommands } from './textCommands';
 import { codeFences } from '../markup/literalBlocks';
 
 const HEADING = /^#{1,6}(?: +|$)/;
 const QUOTE = /^> ?/;
 
-function outsideFences(listAid: Edit, plain: Edit): Edit {
+function applyOutsideFences(listEdit: Edit, fallback: Edit): Edit {
   return (state) => {
     const inFence = codeFences.before(state, state.doc.lineAt(state.selection.main.from).number);
-    return (inFence ? null : listAid(state)) ?? plain(state);
+    return (inFence ? null : listEdit(state)) ?? fallback(state);
   };
 }
 
 /** Steps through three levels, then back to plain text. */
-const heading: Edit = (state) => {
+export const cycleHeading: Edit = (state) => {
   const lines = linesToMark(state);
   const marks = lines.map(({ text }) => HEADING.exec(text)?.[0] ?? '');
   const level = marks[0]?.trim().length ?? 0;
@@ -35,7 +34,7 @@ const heading: Edit = (state) => {
   );
 };
 
-const quote: Edit = (state) => {
+export const toggleQuote: Edit = (state) => {
   const lines = selectedLines(state);
   const isOn = lines.every(({ text }) => QUOTE.test(text));
   return change(
@@ -47,7 +46,7 @@ const quote: Edit = (state) => {
 };
 
 /** Marks words within a line, and fences several lines. */
-function inlineOrFenced(mark: string, fence: string): Edit {
+export function toggleSpanOrFence(mark: string, fence: string): Edit {
   const inline = toggleMark(mark);
   return (state) => {
     const lines = selectedLines(state);
@@ -62,24 +61,18 @@ function inlineOrFenced(mark: string, fence: string): Edit {
   };
 }
 
-const image = snippet((description, file) => {
+export const insertImage = snippet((description, file) => {
   if (!file) return [`![${description}](`, 'url', ')'];
   const label = description || file.replace(/\.\w+$|[[\]]/g, '');
   return [`![${label}](${/[\s()]/.test(file) ? `<${file}>` : file})`, '', ''];
 });
 
-export const markdownCommands: Commands = {
-  ...textCommands,
-  enter: outsideFences(continueList, codeCommands.enter),
-  indent: outsideFences(nestUnderNumber, codeCommands.indent),
-  outdent: outsideFences(liftFromNumber, codeCommands.outdent),
-  heading,
-  bold: toggleMark('**'),
-  italic: toggleMark('*'),
-  strike: toggleMark('~~'),
-  code: inlineOrFenced('`', '```'),
-  math: inlineOrFenced('$', '$$'),
-  quote,
-  image,
-  table: blockSnippet(['| ', 'Column', ' | Column |\n| ------ | ------ |\n|        |        |']),
-};
+export const insertTable = blockSnippet([
+  '| ',
+  'Column',
+  ' | Column |\n| ------ | ------ |\n|        |        |',
+]);
+
+export const handleEnter = applyOutsideFences(continueList, insertNewline);
+export const indentItem = applyOutsideFences(nestUnderNumber, indentLines);
+export const outdentItem = applyOutsideFences(liftFromNumber, outdentLines);

@@ -1,10 +1,10 @@
-import { codeCommands, type Commands } from './codeCommands';
+import { insertNewline } from './codeCommands';
 import { type Edit, insertSnippet, selectedText } from './edit';
-import { continueList, toggleList } from './lists';
+import { continueList } from './lists';
 
 const LINK = /(?<!!)\[([^[\]]*)\]\([^()]*\)/g;
 
-const toggleLink: Edit = (state) => {
+export const toggleLink: Edit = (state) => {
   const selection = state.selection.main;
   const line = state.doc.lineAt(selection.from);
   for (const { 0: link, 1: label = '', index } of line.text.matchAll(LINK)) {
@@ -18,11 +18,4 @@ const toggleLink: Edit = (state) => {
   return insertSnippet(state, [`[${selectedText(state)}](`, 'url', ')']);
 };
 
-export const textCommands = {
-  ...codeCommands,
-  enter: (state) => continueList(state) ?? codeCommands.enter(state),
-  bulletList: toggleList('bullet'),
-  numberedList: toggleList('numbered'),
-  taskList: toggleList('task'),
-  link: toggleLink,
-} satisfies Commands;
+export const handleEnter: Edit = (state) => continueList(state) ?? insertNewline(state);
