@@ -34,6 +34,10 @@ test("offers commands, with the document's own and none of the internal ones", (
   expect(labels.join()).not.toContain('@');
 });
 
+test('offers the math commands that Markdown shares', () => {
+  expect(offered('\\can|')).toContain('\\cancelto');
+});
+
 test('offers labels, citation keys and the environment to end', () => {
   expect(offered('\\cref{x, e|} \\label{eq:1} \\label{b}')).toEqual(['eq:1', 'b']);
   expect(offered('\\citep[p. 1]{| \\bibitem[A]{key}')).toEqual(['key']);

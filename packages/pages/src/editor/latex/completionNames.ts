@@ -1,5 +1,6 @@
 import { vocabulary } from '../../preview/latex/commands/vocabulary';
 import { words } from '../../preview/latex/engine/family';
+import { EXTRA_MACROS } from '../../preview/math/extraMacros';
 
 /** The everyday part of KaTeX's commands. It publishes no list of its own. */
 const MATH = words(`
@@ -38,6 +39,7 @@ export const COMMAND_NAMES: readonly string[] = [
   vocabulary.math,
 ]
   .flatMap((table) => [...table.keys()])
+  .concat(Object.keys(EXTRA_MACROS).map((command) => command.slice(1)))
   .filter(isForAuthors);
 
 export const ENVIRONMENT_NAMES: readonly string[] = [

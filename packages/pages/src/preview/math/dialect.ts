@@ -2,41 +2,6 @@
 
 import { findDefinitions } from './definitions';
 
-const SWALLOW_ARGUMENT = '\\@firstoftwo{}{#1}';
-
-export const EXTRA_MACROS: Readonly<Record<string, string>> = {
-  '\\label': SWALLOW_ARGUMENT,
-  // A format replaces the references that it can resolve. LaTeX shows the others this way.
-  '\\ref': '\\@firstoftwo{\\text{??}}{#1}',
-  '\\eqref': '\\@firstoftwo{\\text{(??)}}{#1}',
-  '\\require': SWALLOW_ARGUMENT,
-  '\\vspace': SWALLOW_ARGUMENT,
-  '\\ensuremath': '\\TextOrMath{$#1$}{#1}',
-  '\\mbox': '\\text{#1}',
-  '\\textsc': '\\text{#1}',
-  '\\textsl': '\\textit{#1}',
-  '\\intertext': '\\text{#1}\\\\',
-  '\\mathbbm': '\\mathbb{#1}',
-  '\\mathds': '\\mathbb{#1}',
-  '\\nicefrac': '{}^{#1}\\!/\\!{}_{#2}',
-  '\\lefteqn': '\\mathrlap{#1}',
-  '\\shoveleft': '#1',
-  '\\shoveright': '#1',
-  '\\displaylines': '\\begin{gathered}#1\\end{gathered}',
-  '\\eqalign': '\\begin{aligned}#1\\end{aligned}',
-  // Authors escape it to keep it from Markdown's emphasis.
-  '\\*': '*',
-  '\\displaybreak': '',
-  '\\hfill': '',
-  '\\protect': '',
-  '\\qedhere': '',
-  '\\xspace': '',
-  // KaTeX's own versions of these write to the console.
-  '\\message': SWALLOW_ARGUMENT,
-  '\\errmessage': SWALLOW_ARGUMENT,
-  '\\show': SWALLOW_ARGUMENT,
-};
-
 /**
  * All are starred, because KaTeX numbers with a CSS counter, which would count only the blocks on
  * screen. A format that numbers equations writes `\tag` into each row.
@@ -75,6 +40,25 @@ function withoutRelationColumn(rows: string): string {
 const withTextEscaped = (text: string): string =>
   text.replace(/(?<!\\)(?:[_&%]|#(?![\d#]))/g, '\\$&');
 
+const SCRIPT_OPERATOR = String.raw`\\(?:max|min|inf|sup|log|ln|exp|det|dim|ker)(?![a-zA-Z])`;
+const SCRIPT_FUNCTION = String.raw`\\(?:bar|dot|vec|sqrt|(?:wide)?(?:hat|tilde)|(?:over|under)line|bm|boldsymbol|operatorname)(?![a-zA-Z])`;
+const ARGUMENT = String.raw`\s*(?:\{(?:[^{}]|\{[^{}]*\})*\}|\\[a-zA-Z]+(?![a-zA-Z{])|[a-zA-Z\d])`;
+
+/** `x_\max` and `P_\bar A` need no braces in MathJax, but do in KaTeX. */
+const UNBRACED_SCRIPT = new RegExp(
+  String.raw`(?<!\\)([_^])\s*(${SCRIPT_OPERATOR}|${SCRIPT_FUNCTION}${ARGUMENT})`,
+  'g',
+);
+
+/** A formula that is one `aligned` or `gathered` environment. KaTeX allows it a single tag. */
+const SOLE_INNER_ENVIRONMENT = /^\s*\\begin\{(align|gather)ed\}([^]*)\\end\{\1ed\}\s*$/;
+
+function allowRowTags(tex: string): string {
+  const [, name, rows = ''] = SOLE_INNER_ENVIRONMENT.exec(tex) ?? [];
+  const hasRowTags = rows.split('\\tag').length > 2 && !rows.includes(`\\end{${name}ed}`);
+  return hasRowTags ? `\\begin{${name}}${rows}\\end{${name}}` : tex;
+}
+
 export function inKatexTerms(source: string): string {
   let tex = '';
   let at = 0;
@@ -82,7 +66,10 @@ export function inKatexTerms(source: string): string {
     tex += source.slice(at, definition.from) + definition.tex;
     at = definition.to;
   }
-  return (tex + source.slice(at))
+  return allowRowTags(tex + source.slice(at))
+    .replaceAll('\u00A0', ' ')
+    .replace(UNBRACED_SCRIPT, '$1{$2}')
+    .replace(/\\eqno\s*(\([^()]*\)|\{[^{}]*\})/g, '\\tag*{$$$1$$}')
     .replace(/\\text(?:rm|tt|it|bf|sf)?\{(?:[^{}$\\\n]|\\[^a-z({}])*\}/gi, withTextEscaped)
     .replace(/\\begin\s*\{eqnarray\*?\}.*/s, withoutRelationColumn)
     .replace(

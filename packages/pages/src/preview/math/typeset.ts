@@ -6,7 +6,8 @@ import { type KatexOptions, ParseError, renderToString, type TrustContext } from
 
 import { escapeHtml } from '../markup';
 import { findDefinitions } from './definitions';
-import { EXTRA_MACROS, inKatexTerms } from './dialect';
+import { inKatexTerms } from './dialect';
+import { EXTRA_MACROS } from './extraMacros';
 
 /** Gives HTML that needs no sanitising: KaTeX's, or a `math-error` span that holds the source. */
 export type Typesetter = (tex: string, display: boolean) => string;

@@ -81,7 +81,6 @@ export const fonts: Family = {
     ...each('justifying justify', declaration({ align: '' })),
   },
   math: {
-    ...each<Expander>('mathbold mathbfit', '\\boldsymbol'),
     ...each<Expander>('mathpzc EuScript', '\\mathcal'),
     ...each<Expander>('mathlarger mathsmaller', macro('m', '{#1}')),
   },

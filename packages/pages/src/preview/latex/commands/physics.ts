@@ -30,7 +30,7 @@ function derivative(d: string): Expander {
   );
 }
 
-const OPERATORS = words('tr Tr rank erf Res sech csch arccot arcsec arccsc');
+const OPERATORS = words('tr Tr rank erf Res sech csch arccot arcsec arccsc sen');
 const UPRIGHT_GREEK = words(
   'alpha beta gamma delta epsilon eta theta lambda mu nu pi rho sigma tau phi chi psi omega',
 );
@@ -94,14 +94,13 @@ export const physics: Family = {
     ...pairs(String.raw`
       grad=\nabla gradient=\nabla divergence=\nabla\cdot curl=\nabla\times laplacian=\nabla^2
       cross=\times crossproduct=\times vdot=\cdot dotproduct=\cdot qc=,\quad hdots=\dots
-      iddots=⋰ vv=\overrightarrow sfrac=\nicefrac bigtimes=\mathop{\Large\times} lightning=↯
+      vv=\overrightarrow sfrac=\nicefrac bigtimes=\mathop{\Large\times} lightning=↯
       mapsfrom=\mathrel{↤} widebar=\overline wideparen=\overgroup sun=\odot earth=\oplus
-      nsubset=\not\subset bigsqcap=\mathop{\Large\sqcap} delimsize=\middle euro=\text{€}
+      nsubset=\not\subset bigsqcap=\mathop{\Large\sqcap} delimsize=\middle
       llangle=\langle\!\langle rrangle=\rangle\!\rangle overrightharp=\overrightharpoon`),
-    slashed: macro('m', '{\\not\\!#1}'),
-    cancelto: macro('mm', '\\cancel{#2}^{#1}'),
-    prescript: macro('mmm', '{}^{#1}_{#2}{#3}'),
-    sideset: macro('mmm', '\\mathop{{}#1{#3}#2}'),
+    smashoperator: macro('om', '#2'),
+    root: macro('u{\\of}', '\\sqrt[#1]'),
+    buildrel: macro('u{\\over}', '\\stackrel{#1}'),
     ...each<Expander>(
       'splitfrac splitdfrac',
       macro('mm', '\\begin{gathered}#1\\\\#2\\end{gathered}'),
