@@ -84,6 +84,13 @@ describe('footnotes', () => {
 test.each([
   ['> [!WARNING]\n> Hot', '"alert warning"><p data-md="alert-title">Warning</p><p>Hot</p>'],
   ['> [!tip] *My* title\n> - a', '"alert-title"><em>My</em> title</p><ul>'],
+  ['> [!definition]\n> a', '"alert note"><p data-md="alert-title">Definition</p><p>a</p>'],
+  ['> [!bug|wide] Crash\n> a', '"alert caution"><p data-md="alert-title">Crash</p>'],
+  ['> [!hint]- Open me\n> a', '<details><summary data-md="alert-title">Open me</summary><p>a</p>'],
+  ['A ==*key* point==, 是==重点==。', 'A <mark><em>key</em> point</mark>, 是<mark>重点</mark>。'],
+  ['If a==b or c==d, x == y ==> z <== ===w===', 'If a==b or c==d, x == y ==&gt; z &lt;== ===w==='],
+  ['![[plot.png|300]]', '<img width="300" src="plot.png" alt="plot.png">'],
+  ['![Plot|300x200](a.png)', '<img width="300" src="a.png" alt="Plot">'],
   ['> text\n> [!NOTE]', '<blockquote><p>text [!NOTE]</p>'],
   [
     ':+1::white\\_check_mark: :nope: `:tada:` 10:100:20',
@@ -100,6 +107,11 @@ test.each([
   ['- a\n  ```make\n  all:\n  \tcc\n  ```', 'all:\n\tcc'],
 ])('reads %j', (text, html) => {
   expect(shown(text)).toContain(html);
+});
+
+test('a long folded alert stays in one block', () => {
+  const text = `> [!proof]-\n${'> One more step.\n>\n'.repeat(500)}`;
+  expect(openNote(text).blocks()).toHaveLength(1);
 });
 
 describe('front matter', () => {

@@ -18,6 +18,8 @@ describe('finding formulas', () => {
     'From $5-$10',
     'For 5$ and 6$',
     'Rated $$ or $$$',
+    'Copy to ${ROOT}/${name} or "${A}" and "${B}"',
+    'Set it to $HOME/bin:$PATH',
     r`\$x\$ and $ x $`,
     'Pay $5 with `$cmd` or `$a$`',
     '    $x$\n\n```\n$$\nx\n$$\n```',
@@ -32,6 +34,8 @@ describe('finding formulas', () => {
   test.each([
     ['costs $5 and $x$', ['x']],
     ['Roots ($p$) and the $n$-th term', ['p', 'n']],
+    ['$k-$means of ${a}^2$ and $NO_2$UV', ['k-', '{a}^2', 'NO_2']],
+    [r`So $\begin{align*}a&=b\end{align*}$`, [r`[\begin{align*}a&=b\end{align*}]`]],
     ['设$x$为$y$。 $a$$b$ $1$st', ['x', 'y', 'a', 'b', '1']],
     [r`$a\$b$ $\text{if $x$ is}$ $a<b$`, [r`a\$b`, r`\text{if $x$ is}`, 'a<b']],
     [r`Let \(y^2\) be \[y=3\]`, ['y^2', '[y=3]']],
@@ -95,6 +99,11 @@ describe('typesetting', () => {
     [r`\eqref{lost}`, '(??)'],
     [r`\text{max_size # 5%}`, 'max_size#5%'],
     [r`\ce{NaCl}`, 'NaCl'],
+    [r`v_\max P_\overline A x^\boldsymbol{n}`, 'vmaxPAxn'],
+    [r`\begin{aligned}a\tag{1}\\b\tag{2}\end{aligned}`, 'ab(1)(2)'],
+    [r`a \eqno(2.1)`, 'a(2.1)'],
+    [r`\cancelto{0}{x} 5\texteuro`, 'x05€'],
+    ['\\lim\u00A0\\limits_n', 'nlim'],
   ])('%s', (tex, text) => {
     const html = createTypesetter(PRELUDE)(tex, true);
     expect(shownText(html)).toBe(text);

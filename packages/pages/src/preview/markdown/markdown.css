@@ -66,6 +66,20 @@
   margin-top: -0.5em;
 }
 
+.preview [data-md~='alert'] > details:first-child {
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
+.preview summary[data-md='alert-title'] + * {
+  margin-top: 0;
+}
+
+.preview summary[data-md='alert-title']::marker {
+  color: inherit;
+}
+
 /* The icons are lucide's. */
 [data-md='alert-title']::before {
   content: '';

@@ -12,6 +12,7 @@ const LONGEST_WHOLE: Readonly<Record<string, number>> = {
   code: 6000,
   table: 16_000,
   html: 32_000,
+  foldedAlert: 32_000,
   diagram: 50_000,
 };
 
@@ -22,9 +23,14 @@ const HTML_BREAK = /\n|(?<=>)(?=<(?:div|h\d|li|p|tr)\b)/gi;
 
 const isParagraph = ({ type }: NoteToken): boolean => type === 'paragraph' || type === 'text';
 
+function getBlockKind(token: NoteToken): string {
+  if (token.type === 'code' && token.lang === 'mermaid') return 'diagram';
+  const [first] = childrenOf(token);
+  return first?.type === 'alert' && first.isFolded ? 'foldedAlert' : token.type;
+}
+
 export function isHuge(token: NoteToken): boolean {
-  const kind = token.type === 'code' && token.lang === 'mermaid' ? 'diagram' : token.type;
-  return token.raw.length > (LONGEST_WHOLE[kind] ?? Infinity);
+  return token.raw.length > (LONGEST_WHOLE[getBlockKind(token)] ?? Infinity);
 }
 
 interface Place {

@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from 'entities/decode';
-import { Renderer } from 'marked';
+import { Renderer, type Token } from 'marked';
 
 import type { References } from './References';
 import { codeHtml, escapeHtml } from '../../markup';
@@ -9,6 +9,9 @@ import { childrenOf, type CutEnds, type TokenOf } from '../syntax/tokens';
 /** In a sentence these are shown as text, as on GitHub: as tags they would hide the words after them. */
 const SWALLOWING_TAG =
   /^<\/?(?:title|textarea|style|xmp|iframe|noembed|noframes|script|plaintext)\b/i;
+
+/** Obsidian ends a description with `|300` or `|300x200`. The height follows from the width. */
+const IMAGE_SIZE = /\| ?(\d{2,4})(?:x\d+)?$/;
 
 const withAttributes = (html: string, attributes: string): string =>
   attributes ? html.replace(/^<\w+/, (tag) => tag + attributes) : html;
@@ -43,10 +46,11 @@ export class NoteRenderer extends Renderer {
   override blockquote(token: TokenOf<'blockquote'>): string {
     const [first] = childrenOf(token);
     if (first?.type !== 'alert') return withCutEnds(super.blockquote(token), token);
-    const html = super.blockquote({
-      ...token,
-      tokens: token.tokens.slice(token.continued ? 1 : 0),
-    });
+    // An alert that is cut into several blocks cannot share one `details` element.
+    const html =
+      first.isFolded && !token.continued && !token.continues
+        ? this.renderFoldedAlert(first, token.tokens.slice(1))
+        : super.blockquote({ ...token, tokens: token.tokens.slice(token.continued ? 1 : 0) });
     return withCutEnds(withAttributes(html, ` data-md="alert ${first.kind}"`), token);
   }
 
@@ -84,14 +88,20 @@ export class NoteRenderer extends Renderer {
   }
 
   override image(token: TokenOf<'image'>): string {
-    if (!/\$|\\\(|\[\^/.test(token.text)) return super.image(token);
+    if (!/[$|]|\\\(|\[\^|==/.test(token.text)) return super.image(token);
     // Our own tokens would put their HTML into the description.
-    const text = plainText(childrenOf(token));
-    return super.image({ ...token, tokens: [{ type: 'text', raw: text, text }] });
+    const [text = '', width] = plainText(childrenOf(token)).split(IMAGE_SIZE);
+    const html = super.image({ ...token, tokens: [{ type: 'text', raw: text, text }] });
+    return withAttributes(html, width ? ` width="${width}"` : '');
   }
 
   override html(token: TokenOf<'html'>): string {
     if ('tokens' in token) return this.parser.parseInline(childrenOf(token));
     return !token.block && SWALLOWING_TAG.test(token.text) ? escapeHtml(token.text) : token.text;
+  }
+
+  private renderFoldedAlert(marker: TokenOf<'alert'>, content: Token[]): string {
+    const summary = `<summary data-md="alert-title">${this.parser.parseInline(marker.tokens)}</summary>`;
+    return `<blockquote><details>${summary}${this.parser.parse(content)}</details></blockquote>\n`;
   }
 }

@@ -46,6 +46,7 @@ function contentHtml(text: string, segment: Segment, survey: Survey): string {
     footnote: (token) =>
       references.footnote(token.label, parser.parse(token.tokens), openers.has(token)),
     alert: (token) => `<p data-md="alert-title">${parser.parseInline(token.tokens)}</p>\n`,
+    highlight: (token) => `<mark>${parser.parseInline(token.tokens)}</mark>`,
     frontMatter: frontMatterHtml,
     tooDeep: ({ raw }) => `${errorHtml('Nested too deeply to show:')} ${escapeHtml(raw)}`,
   };

@@ -1,10 +1,10 @@
 import { Tokenizer, type Tokens } from 'marked';
 
+import { readAlertMarker } from './alerts';
 import { blockFormula, inlineFormula, LITERAL, replaceFormulas } from './formulas';
 import { aroundFormulas } from './htmlText';
 import { countLines, lineStarts, type OwnToken, type TokenOf } from './tokens';
 
-const ALERT = /^ {0,3}\[!(note|tip|important|warning|caution)\][+-]?(?:[ \t]+(.*))?(?=\n|$)/i;
 const FOOTNOTE_START = /^ {0,3}\[\^([^\]\s]{1,100})\]:[ \t]*/;
 const FOOTNOTE_BODY =
   /^.*(?:\n(?![ \t]*(?:\n|$)| ?(?:\[[^\]\n]+\]:|#{1,6} |[<>]|[-*+] |\d+[.)] |```|~~~|---)).*|\n(?:[ \t]*\n)+(?: {2}|\t)[ \t]*\S.*)*/;
@@ -123,10 +123,7 @@ export class BlockTokenizer extends Tokenizer {
 
   private alert(source: string): OwnToken | undefined {
     const { inBlockquote, top, lastToken } = this.lexer.state;
-    const [raw, name = '', title] = (inBlockquote && top && !lastToken && ALERT.exec(source)) || [];
-    if (!raw) return undefined;
-    const kind = name.toLowerCase();
-    const tokens = this.lexer.inline(title?.trim() || name.charAt(0).toUpperCase() + kind.slice(1));
-    return { type: 'alert', raw, kind, tokens };
+    const marker = inBlockquote && top && !lastToken ? readAlertMarker(source) : undefined;
+    return marker && { type: 'alert', ...marker, tokens: this.lexer.inline(marker.title) };
   }
 }

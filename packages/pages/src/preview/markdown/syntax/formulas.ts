@@ -20,6 +20,9 @@ const ENVIRONMENT =
   /^(\\begin\{((?:equation|(?:fl)?align(?:at|ed)?|gather(?:ed)?|multline|eqnarray|displaymath|split|cases|array|[pbBvV]?matrix|CD)\*?)\}[^]*?\\end\{\2\})/;
 const REFERENCE = /^(\\eqref\{[^{}]+\})/;
 
+/** MathJax accepts these between single dollars too. KaTeX needs display mode for them. */
+const DISPLAY_ONLY = /\\begin\{(?:align|equation|gather|eqnarray|CD)\*?\}|\\tag\b/;
+
 const TEX_SIGN = /\\[a-zA-Z]|(?<![\\[])\^|_\{|\s[=<>+]\s/;
 const ORDINARY_WORD = /\p{Ll}{3}|\p{Lo}{2}/u;
 
@@ -34,6 +37,10 @@ const fitsBrackets = (tex: string): boolean =>
 /** Pandoc's rule: no space just inside either dollar, and no digit just after the second. */
 const fitsDollars = (tex: string): boolean => !/(?<!\\)\s$|<\/[a-z]/i.test(tex);
 
+const VARIABLE = String.raw`\$(?:\{\w+\}|[A-Z][A-Z\d_])`;
+/** In `${A}/${B}` and `$HOME:$PATH`, the second dollar starts a variable and closes no formula. */
+const VARIABLE_PAIR = new RegExp(String.raw`^${VARIABLE}[^$\\^]*(?<![a-zA-Z\d])${VARIABLE}`);
+
 function read(
   pattern: RegExp,
   source: string,
@@ -41,7 +48,8 @@ function read(
   fits?: (tex: string) => boolean,
 ): Formula | undefined {
   const [raw, tex = ''] = pattern.exec(source) ?? [];
-  return raw && (!fits || fits(tex)) ? { type: 'formula', raw, tex, display } : undefined;
+  if (!raw || (fits && !fits(tex))) return undefined;
+  return { type: 'formula', raw, tex, display: display || DISPLAY_ONLY.test(tex) };
 }
 
 const displayFormula = (source: string): Formula | undefined =>
@@ -53,7 +61,7 @@ const displayFormula = (source: string): Formula | undefined =>
 export function inlineFormula(source: string): Formula | undefined {
   return (
     read(BACKTICKED, source, false) ??
-    read(DOLLARS, source, false, fitsDollars) ??
+    read(DOLLARS, source, false, (tex) => fitsDollars(tex) && !VARIABLE_PAIR.test(source)) ??
     read(PARENTHESES, source, false, fitsParentheses) ??
     read(REFERENCE, source, false) ??
     displayFormula(source)

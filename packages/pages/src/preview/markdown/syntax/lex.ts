@@ -1,7 +1,7 @@
 import { getDefaults, Hooks, Lexer, type Links, type Token } from 'marked';
 
 import { BlockTokenizer } from './BlockTokenizer';
-import { maskFormulas, nextDollar, ownInline } from './inline';
+import { findOwnInlineStart, maskFormulas, ownInline } from './inline';
 import type { NoteToken } from './tokens';
 
 export const FRONT_MATTER_REACH = 16_000;
@@ -32,7 +32,7 @@ class NoteLexer extends Lexer {
       tokenizer: new BlockTokenizer(),
       extensions: {
         inline: [ownInline],
-        startInline: [nextDollar],
+        startInline: [findOwnInlineStart],
         renderers: {},
         childTokens: {},
       },

@@ -1,5 +1,6 @@
 import type { MarkedToken, Token } from 'marked';
 
+import type { AlertMarker } from './alerts';
 import type { Formula } from './formulas';
 
 export type OwnToken =
@@ -7,7 +8,8 @@ export type OwnToken =
   | { type: 'formulaBlock'; raw: string; tokens: Token[] }
   | { type: 'footnote'; raw: string; label: string; tokens: Token[] }
   | { type: 'citation'; raw: string; label: string }
-  | { type: 'alert'; raw: string; kind: string; tokens: Token[] }
+  | ({ type: 'alert'; tokens: Token[] } & AlertMarker)
+  | { type: 'highlight'; raw: string; tokens: Token[] }
   | { type: 'frontMatter'; raw: string; language: 'yaml' | 'toml'; text: string }
   | { type: 'tooDeep'; raw: string };
 
