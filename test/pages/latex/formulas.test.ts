@@ -13,6 +13,9 @@ test.each([
   [tex`$a\text{ if $b$}$`, tex`a\text{ if $b$}`],
   [tex`\SI{9.8e3}{\kilo\meter\per\second\squared}`, tex`9.8\times 10^{3}\,\mathrm{km\,s^{-2}}`],
   [tex`$\begin{array}{@{}*2c|p{1cm}}a\end{array}$`, tex`\begin{array}{cc|l}a\end{array}`],
+  [tex`$\begin{bmatrix}[c|c]1&2\end{bmatrix}$`, tex`\left[\begin{array}{c|c}1&2\end{array}\right]`],
+  [tex`$\root 3\of x$`, tex`\sqrt[3] x`],
+  ['\\[\na\n\n\\]', 'a'],
 ])('%s', async (source, formula) => {
   expect(await render(source)).toMatchObject({ formulas: [formula], text: formula, red: [] });
 });

@@ -85,6 +85,23 @@ x = {1 % 2
   expect(page.texts('.tex-steps p')).toEqual(['if a then', 'b', 'end if']);
 });
 
+test.each([
+  [
+    'Pandoc',
+    tex`\DefineVerbatimEnvironment{Code}{Verbatim}{commandchars=\\\{\}}\begin{Code}[]
+\NormalTok{row\_count }\OperatorTok{\textless{}} \DecValTok{\{1\}}
+\end{Code}`,
+  ],
+  [
+    'Jupyter',
+    tex`\begin{Verbatim}[commandchars=\\\{\}]
+\PY{n}{row\PYZus{}count} \PY{o}{\PYZlt{}} \PY{p}{\PYZob{}}1\PY{p}{\PYZcb{}}
+\end{Verbatim}`,
+  ],
+])('shows the code of a %s export without its highlighting commands', async (_, source) => {
+  expect((await render(source)).texts('pre')).toEqual(['row_count < {1}']);
+});
+
 test('cites by number, by author and year, or by key when the entry is absent', async () => {
   const page = await render(tex`\cite[p.~2]{a,gone} \citet{k} \citep{k}
     \begin{thebibliography}{9}\bibitem{a} A\bibitem[Knuth(1984)]{k} K\end{thebibliography}`);

@@ -8,12 +8,13 @@ import { blankFor, type CitationForm, withoutBlanks } from '../engine/marks';
 import { commaList } from '../engine/syntax';
 
 const FORMS: Record<string, CitationForm> = {
-  cite: 'plain',
+  ...each<CitationForm>('cite Cite', 'plain'),
   ...each<CitationForm>(
-    'citep Citep parencite autocite footcite supercite fullcite citeyearpar shortcite',
+    `citep Citep parencite Parencite autocite Autocite smartcite footcite supercite fullcite
+    footfullcite citeyearpar shortcite`,
     'parenthetical',
   ),
-  ...each<CitationForm>('citet Citet textcite Textcite', 'textual'),
+  ...each<CitationForm>('citet Citet textcite Textcite citeA citeN', 'textual'),
   ...each<CitationForm>('citealt citealp citenum onlinecite', 'bare'),
   citeauthor: 'author',
   citeyear: 'year',

@@ -19,6 +19,9 @@ const STANDARD = new Set(
   algorithm2e tikz tikz-cd pgfplots xy tcolorbox mdframed framed ifthen etoolbox xparse xspace`),
 );
 
+/** Packages and classes that select a language by their name alone. */
+const LANGUAGE_PACKAGE = /^(?:n?german|polski|ctex(?:art|rep|book)?)$/;
+
 const OWN_DOCUMENT = /^[ \t]*\\begin\{document\}/m;
 
 /** A file's text. Null, with a notice in its place, while it loads or if the library lacks it. */
@@ -68,12 +71,13 @@ export const files: Family = {
     ...each('documentclass documentstyle LoadClass LoadClassWithOptions', (tex) => {
       selectLanguage(tex, tex.input.optional() ?? '');
       tex.set('class', readName(tex));
+      if (LANGUAGE_PACKAGE.test(tex.get('class'))) selectLanguage(tex, tex.get('class'));
       load(tex, tex.get('class'), 'cls');
     }),
     ...each('usepackage RequirePackage', (tex) => {
       const [options, names] = [tex.input.optional(), commaList(readName(tex))];
       if (names.includes('babel')) selectLanguage(tex, options ?? '');
-      selectLanguage(tex, names.filter((name) => name.endsWith('german')).join());
+      selectLanguage(tex, names.filter((name) => LANGUAGE_PACKAGE.test(name)).join());
       for (const name of names) load(tex, name, 'sty');
     }),
     ...each('input include subfile', (tex) =>

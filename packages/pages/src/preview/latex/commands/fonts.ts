@@ -72,6 +72,8 @@ export const fonts: Family = {
     ...each('sout st xout', withArgument({ line: 'strike' })),
     ...each('MakeUppercase MakeTextUppercase uppercase', withArgument({ caps: 'uppercase' })),
     ...each('MakeLowercase MakeTextLowercase lowercase', withArgument({ caps: 'lowercase' })),
+    textsb: withArgument({ bold: true }),
+    heiti: declaration({ bold: true }),
     newthought: withArgument({ caps: 'small-caps' }),
     textsuperscript: script('sup'),
     textsubscript: script('sub'),

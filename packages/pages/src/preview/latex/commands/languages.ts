@@ -1,5 +1,5 @@
 import { readName } from '../engine/expansion';
-import { each, type Expander, type Family, pairs, words } from '../engine/family';
+import { each, type Expander, type Family, macro, pairs, words } from '../engine/family';
 import type { Interpreter } from '../engine/interpreter';
 
 interface Language {
@@ -50,6 +50,29 @@ const LANGUAGES: Record<string, Language> = {
     captions:
       'Sumário Resumo Referências Bibliografia Figura Tabela Capítulo Parte Apêndice Demonstração',
   },
+  nl: {
+    option: /dutch/,
+    quotes: '“”',
+    captions:
+      'Inhoudsopgave Samenvatting Referenties Bibliografie Figuur Tabel Hoofdstuk Deel Bijlage Bewijs',
+  },
+  pl: {
+    option: /polish|polski/,
+    quotes: '„”',
+    captions:
+      'Spis~treści Streszczenie Literatura Bibliografia Rysunek Tabela Rozdział Część Dodatek Dowód',
+  },
+  ru: {
+    option: /russian/,
+    quotes: '«»',
+    captions:
+      'Содержание Аннотация Список~литературы Литература Рис. Таблица Глава Часть Приложение Доказательство',
+  },
+  zh: {
+    option: /^ctex|chinese/,
+    quotes: '“”',
+    captions: '目录 摘要 参考文献 参考文献 图 表 章 部分 附录 证明',
+  },
 };
 
 const GERMAN_SHORTHANDS = pairs(
@@ -69,9 +92,10 @@ function longDate(date: Date, locale: string): string {
   return `${MONTHS[date.getMonth()]} ${date.getDate()}, ${date.getFullYear()}`;
 }
 
-/** The last language among the options is the document's. */
+/** The document's language is the one after `main=`, or else the last among the options. */
 export function selectLanguage(tex: Interpreter, options: string): void {
-  for (const name of options.split(',')) {
+  if (options.includes('es-tabla')) tex.define('tablename', macro('', 'Tabla'), true);
+  for (const name of /\bmain\s*=\s*\w+/.exec(options) ?? options.split(',')) {
     const locale = Object.keys(LANGUAGES).find((key) => LANGUAGES[key]?.option.test(name));
     if (locale) tex.set('language', locale);
   }
@@ -82,6 +106,9 @@ export const languages: Family = {
     '"'(tex) {
       const { input } = tex;
       input.take(1);
+      if (tex.scope.style.family === 'mono') return tex.text('"');
+      // Russian babel writes its dash as `"---`.
+      if (localeOf(tex) === 'ru' && input.ahead(2) === '--') return;
       const shorthand = localeOf(tex) === 'de' ? GERMAN_SHORTHANDS[input.peek()] : undefined;
       if (shorthand !== undefined) input.take(1);
       tex.text(shorthand ?? (/[\p{L}\d\\$]/u.test(input.peek()) ? '“' : '”'));
@@ -92,6 +119,10 @@ export const languages: Family = {
       tex.input.optional();
       selectLanguage(tex, readName(tex));
     }),
+    addto(tex) {
+      const [hook, code] = [tex.input.argument(), tex.input.argument()];
+      if (tex.phase === 'preamble' && languageOf(tex).option.test(hook)) tex.insert(code);
+    },
     ...each('enquote textquote say', (tex) => {
       const [opening, closing] = languageOf(tex).quotes;
       tex.input.flag('*');

@@ -10,22 +10,25 @@ const WITHOUT_EFFECT: Record<string, string> = {
     nointerlineskip offinterlineskip makeindex printindex makeglossaries printglossaries hss vss
     listoffigures listoftables listofalgorithms lstlistoflistings listoftodos minitoc linenumbers
     nolinenumbers balance restoregeometry qedhere noexpand immediate tightlist firmlist endcsname
-    IEEEpeerreviewmaketitle IEEEoverridecommandlockouts raggedcolumns negthinspace - / ! @ + <`,
+    IEEEpeerreviewmaketitle IEEEoverridecommandlockouts raggedcolumns negthinspace singlespace
+    doublespace sloppypar nopagecolor restorepagecolor ContinuedFloat nobreakdash bigstrut
+    decimalpoint theendnotes beamertemplatenavigationsymbolsempty songti kaishu fangsong - / ! @ + <`,
   o: 'printnomenclature pagebreak nopagebreak nolinebreak allowdisplaybreaks printglossary framebreak',
   m: `pagestyle thispagestyle pagenumbering bibliographystyle hypersetup geometry newgeometry
     graphicspath linespread setstretch usetikzlibrary usepgfplotslibrary tikzset pgfplotsset tcbset
     tcbuselibrary sisetup urlstyle hyphenation markright fontfamily fontseries fontshape
     fontencoding vphantom addvspace needspace Needspace includeonly extracolsep noalign setcitestyle
     typeout message chaptermark sectionmark pdfinfo newsavebox shorttitle shortauthors titlerunning
-    authorrunning AtBeginDocument AtEndDocument mathversion mathtoolsset metroset
-    usebackgroundtemplate`,
+    authorrunning AtEndDocument mathversion mathtoolsset metroset usebackgroundtemplate
+    setbeamercovered microtypesetup newpagecolor usekomafont KOMAoptions pgfplotstableset zihao
+    orcidlink`,
   sm: 'vspace enlargethispage',
   om: `index lhead chead rhead lfoot cfoot rfoot fancyhead fancyfoot fancyhf usetheme
     usecolortheme usefonttheme useinnertheme useoutertheme pagecolor arrayrulecolor setminted
-    usemintedstyle fontspec`,
+    usemintedstyle fontspec setmainfont Description`,
   som: 'captionsetup usebeamerfont usebeamercolor',
   mm: `setlength addtolength settowidth settoheight markboth extramarks fontsize addtocontents
-    fancypagestyle lstdefinestyle PassOptionsToPackage PackageWarning`,
+    fancypagestyle lstdefinestyle PassOptionsToPackage PackageWarning AtBeginEnvironment floatname`,
   omm: 'pdfbookmark nomenclature',
   smm: 'setbeamercolor setbeamerfont',
   mog: 'setbeamertemplate',
@@ -37,7 +40,7 @@ const WITHOUT_EFFECT: Record<string, string> = {
 
 /** Commands that only move or scale their last argument, by the arguments before it. */
 const PASSED_THROUGH: Record<string, string> = {
-  '': 'mbox text rlap llap smash reflectbox unexpanded NoCaseChange',
+  '': 'mbox text rlap llap smash reflectbox unexpanded NoCaseChange afterpage oldstylenums',
   oo: 'makebox',
   moo: 'raisebox',
   mo: 'scalebox',
@@ -50,7 +53,7 @@ const PASSED_THROUGH: Record<string, string> = {
 /** Environments that only arrange their content on the page. */
 const PLAIN_ENVIRONMENTS: Record<string, string> = {
   '': `samepage sloppypar landscape singlespace onehalfspace doublespace frontmatter widetext
-    fullwidth sideways threeparttable NoHyper refsection`,
+    fullwidth sideways threeparttable NoHyper refsection subappendices`,
   m: 'spacing otherlanguage adjustbox turn rotate',
   mm: 'adjustwidth CJK changemargin',
   om: 'addmargin',
@@ -77,6 +80,8 @@ export const layout: Family = {
     ...bySignature(WITHOUT_EFFECT, skipping),
     ...bySignature(PASSED_THROUGH, skipping),
     ...each('hbox vbox vtop vcenter', ({ input }) => input.match(/(?:to|spread)[^{}\n]{0,40}/y)),
+    // Run at once, for its definitions.
+    AtBeginDocument: rewrite('m', '#1'),
     twocolumn: rewrite('O{}', '#1'),
     texorpdfstring: rewrite('mm', '#1'),
     ExplSyntaxOn: ({ input }) => input.delimited('\\ExplSyntaxOff'),

@@ -30,6 +30,11 @@ export function inEms(length: string): number | null {
   return Number((Number(amount.replace(',', '.')) * (EMS_PER_UNIT[unit] ?? LINE_EMS)).toFixed(2));
 }
 
+export function isLength(source: string): boolean {
+  const text = literal(source).trim();
+  return FIXED.exec(text)?.[0] === text;
+}
+
 /** Passes over a length that is written without braces, as after `\vskip`. */
 export function skipLength({ input }: Interpreter): string {
   input.skipGap();
@@ -48,7 +53,7 @@ export const lengths: Family = {
       fboxrule unitlength abovedisplayskip belowdisplayskip abovedisplayshortskip jot topskip
       belowdisplayshortskip abovecaptionskip belowcaptionskip emergencystretch hfuzz tolerance
       hbadness vbadness penalty clubpenalty widowpenalty hyphenpenalty interlinepenalty looseness
-      pdfoutput spaceskip medmuskip thickmuskip thinmuskip`,
+      LTcapwidth pdfoutput spaceskip medmuskip thickmuskip thinmuskip`,
       (tex) => (tex.input.flag('=') ? skipLength(tex) : tex.input.match(GLUE)),
     ),
     ...each('newlength newdimen newskip newcount', (tex) =>

@@ -13,10 +13,13 @@ import {
   rewrite,
 } from '../engine/family';
 import { box } from '../engine/state';
+import { showUnknown } from '../engine/unknown';
 
 const FRAME_TITLE_LEVEL = 2;
 
 const arranged = (signature: string): Command => rewrite(signature, '\\par');
+
+const speakerNote = rewrite('d<>om', '\\par{\\small\\color{gray}#3}\\par');
 
 export const slides: Family = {
   commands: {
@@ -32,7 +35,10 @@ export const slides: Family = {
     framesubtitle: rewrite('m', '\\par{\\color{gray}#1}\\par'),
     alert: withArgument({ color: 'orange' }),
     structure: withArgument({ color: 'blue' }),
-    pause: rewrite('', ''),
+    pause: ({ input }) => input.match(/\[\d+\]/y),
+    // The speaker's notes show, like an exam's solutions. Elsewhere the name is an author's macro.
+    note: (tex, name) => (tex.get('class') === 'beamer' ? speakerNote : showUnknown)(tex, name),
+    sectionpage: rewrite('', '\\centerline{\\Large\\insertsection}'),
     column: arranged('om'),
     ...each('beamerbutton beamergotobutton beamerreturnbutton', rewrite('', '\\fbox')),
     ...each('AtBeginSection AtBeginSubsection logo', rewrite('om', '')),
@@ -53,7 +59,7 @@ export const slides: Family = {
         },
     ),
     ...each('columns overprint onlyenv uncoverenv visibleenv', arranged('o')),
-    column: arranged('om'),
+    ...each('column beamercolorbox', arranged('om')),
     overlayarea: arranged('mm'),
   },
   macros: {

@@ -20,7 +20,10 @@ const SYMBOLS = pairs(String.raw`
   ss=ß SS=ẞ ae=æ AE=Æ oe=œ OE=Œ o=ø O=Ø aa=å AA=Å l=ł L=Ł i=ı j=ȷ dh=ð DH=Ð th=þ TH=Þ dj=đ DJ=Đ
   TeX=TeX LaTeX=LaTeX LaTeXe=LaTeX2ε BibTeX=BibTeX XeTeX=XeTeX XeLaTeX=XeLaTeX LuaTeX=LuaTeX
   LuaLaTeX=LuaLaTeX AmS=AMS KOMAScript=KOMA-Script bullet=• cdot=· Letter=✉ Telefon=☎
-  faEnvelope=✉ faPhone=☎ faMobile=☎ faHome=⌂ faGithub=GitHub faLinkedin=LinkedIn`);
+  No=№ degres=° texttildelow=~ textopenbullet=◦ guilsinglleft=‹ guilsinglright=›
+  faEnvelope=✉ faEnvelopeO=✉ faAt=@ faPhone=☎ faMobile=☎ faHome=⌂ faMapMarker=⌂ faGlobe=↗ faLink=↗
+  faExternalLink=↗ faGithub=GitHub faGithubSquare=GitHub faLinkedin=LinkedIn
+  faLinkedinSquare=LinkedIn`);
 
 const ACCENTS = pairs(`
   \`=\u0300 '=\u0301 ^=\u0302 ~=\u0303 ==\u0304 u=\u0306 .=\u0307 "=\u0308 r=\u030A H=\u030B

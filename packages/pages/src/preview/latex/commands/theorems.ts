@@ -1,5 +1,6 @@
 import { nextNumber, numberWithin } from './counters';
 import { defineEnvironment } from './definitions';
+import { isLength } from './lengths';
 import { escapeHtml } from '../../markup';
 import { readArguments } from '../engine/arguments';
 import { plainText, readName } from '../engine/expansion';
@@ -31,7 +32,9 @@ function writeHead(tex: Interpreter, html: string): void {
 }
 
 function beginTheorem(tex: Interpreter, { title, counter, style }: Theorem): void {
-  const note = tex.input.optional();
+  const option = tex.input.optional();
+  // The option of an exam's solution is the space to leave for the answer.
+  const note = option && !isLength(option) ? option : '';
   tex.open({ box: box('div', 'tex-theorem'), style: { ...tex.scope.style, italic: false } });
   const number = counter && nextNumber(tex, counter, plainText(tex, title));
   const tag = style === 'remark' ? 'em' : 'strong';
@@ -159,6 +162,10 @@ export const theorems: Family = {
       );
       declare(tex, `${name}*`, { title, counter: '', style: 'definition' }, 'om', '[#2]');
     },
+    spnewtheorem: rewrite(
+      'smomO{}mm',
+      '\\IfBooleanTF{#1}{\\newtheorem*{#2}{#4}}{\\IfValueTF{#3}{\\newtheorem{#2}[#3]{#4}}{\\newtheorem{#2}{#4}[#5]}}',
+    ),
     newtheoremstyle: rewrite('mmmmmmmmm', ''),
     proof: rewrite('O{\\proofname}', '\\par\\textit{#1.} '),
     ...each('qed endproof', (tex) => tex.inline(END_OF_PROOF)),
@@ -172,6 +179,7 @@ export const theorems: Family = {
         counter: readName(tex),
         style: readName(tex),
       }),
+    restatable: rewrite('O{}mm', '\\begin{#2}[#1]'),
     ...each('proof IEEEproof', (tex) => {
       const title = tex.render(tex.input.optional() ?? '\\proofname');
       tex.open({

@@ -1,6 +1,7 @@
 import { defineEnvironment, readSignature } from './definitions';
 import { readBody } from './environments';
 import { readFile } from './files';
+import { stripHighlighting } from './highlightedCode';
 import { codeHtml, escapeHtml } from '../../markup';
 import { readName } from '../engine/expansion';
 import { type Command, each, type Family } from '../engine/family';
@@ -50,9 +51,11 @@ const withPreset = (tex: Interpreter, options: Map<string, string>): Map<string,
   new Map([['language', tex.get('listings')], ...options]);
 
 const listing: Command = (tex, name) => {
-  const options = withPreset(tex, readOptions(tex));
+  const declaredOptions = name === 'verbatim@' ? keyValues(tex.input.argument()) : [];
+  const options = withPreset(tex, new Map([...declaredOptions, ...readOptions(tex)]));
   if (name === 'minted') options.set('language', readName(tex));
-  writeCode(tex, readBody(tex, name), options);
+  const body = readBody(tex, name);
+  writeCode(tex, options.has('commandchars') ? stripHighlighting(body) : body, options);
 };
 
 const ENVIRONMENTS: Record<string, Command> = {
@@ -100,10 +103,10 @@ export const verbatim: Family = {
       defineEnvironment(tex, name, signature, `\\listing@[${language}]`);
     },
     DefineVerbatimEnvironment(tex) {
-      const [name] = [readName(tex), tex.input.argument(), tex.input.argument()];
-      defineEnvironment(tex, name, '', '\\listing@');
+      const [name, , options] = [readName(tex), tex.input.argument(), tex.input.argument()];
+      defineEnvironment(tex, name, '', `\\verbatim@{${options}}`);
     },
-    'listing@': listing,
+    ...each('listing@ verbatim@', listing),
     excludecomment: (tex) => defineEnvironment(tex, readName(tex), '', '\\body@{}'),
     includecomment: (tex) => defineEnvironment(tex, readName(tex), '', ''),
   },

@@ -32,7 +32,10 @@ export function step(tex: Interpreter): void {
 
 export function writeWords(tex: Interpreter, source: string): void {
   const words = tex.out.inParagraph && !tex.out.awaitsText ? source : source.trimStart();
-  if (words) tex.inline(words.replace(LIGATURE, (found) => LIGATURES[found] ?? escapeHtml(found)));
+  if (!words) return;
+  // Typewriter text is code, where `--help` and straight quotes must stay as typed.
+  if (tex.scope.style.family === 'mono') tex.text(words);
+  else tex.inline(words.replace(LIGATURE, (found) => LIGATURES[found] ?? escapeHtml(found)));
 }
 
 function runCommand(tex: Interpreter): void {

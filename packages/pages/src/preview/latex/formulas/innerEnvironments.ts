@@ -15,6 +15,9 @@ const EQUIVALENTS = pairs(`
   multline=gathered multlined=gathered equation=gathered cases=cases dcases=dcases rcases=rcases
   pNiceMatrix=pmatrix bNiceMatrix=bmatrix vNiceMatrix=vmatrix NiceMatrix=matrix`);
 const SMALL_FENCES = pairs('psmallmatrix=() bsmallmatrix=[] vsmallmatrix=||');
+const MATRIX_FENCES = pairs('matrix=.. pmatrix=() bmatrix=[] vmatrix=||');
+/** The columns of an augmented matrix, as in `\begin{bmatrix}[cc|c]`. */
+const RULED_COLUMNS = /\[[clr ]*\|[clr| ]*\]/y;
 
 function arrayColumns(tex: Interpreter): string {
   tex.input.optional();
@@ -23,6 +26,13 @@ function arrayColumns(tex: Interpreter): string {
       `${ruleBefore ? '|' : ''}${align === 'wrapped' ? 'l' : align.charAt(0)}${ruleAfter ? '|' : ''}`,
   );
   return letters.join('');
+}
+
+function translateAugmentedMatrix(tex: Interpreter, name: string): [string, string] | null {
+  const [left, right] = MATRIX_FENCES[name] ?? '';
+  const columns = left && tex.input.match(RULED_COLUMNS).slice(1, -1);
+  if (!columns) return null;
+  return [`\\left${left}\\begin{array}{${columns}}`, `\\end{array}\\right${right}`];
 }
 
 /** How KaTeX begins and ends an environment, or null if it has none like it. */
@@ -52,7 +62,7 @@ export function beginInner(formula: Formula): void {
     formula.asides.push(tex.render(source));
     return;
   }
-  const translation = translate(tex, name);
+  const translation = translateAugmentedMatrix(tex, name) ?? translate(tex, name);
   if (isForText && (!translation || shape.closer === '$'))
     return stopAt(formula, `\\begin{${name}}`);
   const [begin, end] = translation ?? [

@@ -16,7 +16,8 @@ import { NAME_END } from '../engine/syntax';
 type Handler = (formula: Formula, name: string) => void;
 
 const ORDINARY = /[^][^\\{}$%^_\n\uFDD0]{0,2000}/y;
-const BLANK_LINE = /^\n[ \t]*\n/;
+/** A blank line ends a half-typed formula, unless only the closing `\]` is left. */
+const BLANK_LINE = /^\n[ \t]*\n(?!\s*\\\])/;
 const LONGEST = 20_000;
 /** KaTeX has these too, but it would forget them at the end of the formula. */
 const DEFINERS = new Set(
