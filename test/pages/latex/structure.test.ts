@@ -29,6 +29,30 @@ test('sets the title block and the abstract', async () => {
   expect(page.texts('.tex-front > *, .tex-abstract > *')).toEqual(['T', 'A', 'D', 'Abstract', 'x']);
 });
 
+describe('the page header', () => {
+  const preamble = tex`\lhead{Ada}\chead{\leftmark}\fancyhead[R]{Sheet 2}\cfoot{\thepage}`;
+
+  test('shows once in a document without a title', async () => {
+    const page = await render(tex`${preamble}\begin{document}Body`);
+    expect(page.texts('.tex-left, .tex-center, .tex-right, p')).toEqual(['Ada', 'Sheet 2', 'Body']);
+  });
+
+  test('is left out when there is a title', async () => {
+    expect((await render(tex`${preamble}\title{T}\begin{document}Body`)).text).toBe('Body');
+  });
+});
+
+test('sets an altacv résumé', async () => {
+  const page = await render(tex`\documentclass{altacv}\begin{document}\name{Ada}
+    \personalinfo{\email{a@example.com}}\makecvheader\cvevent{Analyst}{Mill}{1843}{London}`);
+  expect(page.texts('h1, .tex-byline, .tex-spread')).toEqual([
+    'Ada',
+    'a@example.com',
+    'Analyst 1843',
+    'Mill London',
+  ]);
+});
+
 test('labels nested, customised and resumed lists', async () => {
   const page = await render(tex`
     \begin{enumerate}\item a\begin{enumerate}\item b\label{b}\begin{itemize}\item c\end{itemize}\end{enumerate}\end{enumerate}

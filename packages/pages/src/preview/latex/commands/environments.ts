@@ -68,7 +68,7 @@ function beginDocument(tex: Interpreter): void {
   tex.close({ depth: 1 });
   tex.change({ macros });
   tex.phase = 'body';
-  tex.insert('\\normalfont\\normalsize\\normalcolor\\justifying');
+  tex.insert('\\normalfont\\normalsize\\normalcolor\\justifying\\header@');
 }
 
 function endDocument(tex: Interpreter): void {

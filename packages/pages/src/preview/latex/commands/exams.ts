@@ -33,7 +33,7 @@ export const exams: Family = {
       'fillwithlines fillwithdottedlines makeemptybox qformat pointname',
       rewrite('m', '\\par'),
     ),
-    ...each('firstpageheader runningheader firstpagefooter runningfooter', rewrite('mmm', '')),
+    ...each('runningheader firstpagefooter runningfooter', rewrite('mmm', '')),
   },
   environments: {
     questions: level('question', '\\thequestion.'),

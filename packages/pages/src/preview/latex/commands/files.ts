@@ -10,7 +10,7 @@ import { commaList } from '../engine/syntax';
 /** Built in or of no effect here, so a copy in the library is neither asked for nor read. */
 const STANDARD = new Set(
   words(`article report book letter beamer exam memoir amsart amsbook scrartcl scrreprt scrbook
-  IEEEtran acmart llncs elsarticle emulateapj moderncv awesome-cv
+  IEEEtran acmart llncs elsarticle emulateapj moderncv awesome-cv altacv
   amsmath amssymb amsfonts amsthm mathtools bm
   mathrsfs physics siunitx graphicx graphics color xcolor hyperref url cleveref natbib biblatex cite
   inputenc fontenc fontspec lmodern babel csquotes microtype geometry fancyhdr titlesec setspace

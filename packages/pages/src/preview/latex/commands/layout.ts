@@ -21,9 +21,9 @@ const WITHOUT_EFFECT: Record<string, string> = {
     typeout message chaptermark sectionmark pdfinfo newsavebox shorttitle shortauthors titlerunning
     authorrunning AtEndDocument mathversion mathtoolsset metroset usebackgroundtemplate
     setbeamercovered microtypesetup newpagecolor usekomafont KOMAoptions pgfplotstableset zihao
-    orcidlink`,
+    orcidlink columnratio`,
   sm: 'vspace enlargethispage',
-  om: `index lhead chead rhead lfoot cfoot rfoot fancyhead fancyfoot fancyhf usetheme
+  om: `index lfoot cfoot rfoot fancyfoot fancyhf usetheme
     usecolortheme usefonttheme useinnertheme useoutertheme pagecolor arrayrulecolor setminted
     usemintedstyle fontspec setmainfont Description`,
   som: 'captionsetup usebeamerfont usebeamercolor',
@@ -56,7 +56,7 @@ const PLAIN_ENVIRONMENTS: Record<string, string> = {
     fullwidth sideways threeparttable NoHyper refsection subappendices`,
   m: 'spacing otherlanguage adjustbox turn rotate',
   mm: 'adjustwidth CJK changemargin',
-  om: 'addmargin',
+  om: 'addmargin paracol',
   'mod()': 'textblock',
 };
 

@@ -23,7 +23,7 @@ const datedLast = rewrite(
   '\\par\\textbf{#2}\\hfill#3\\newline\\textit{#1}\\hfill#4\\par{\\small#5}\\par',
 );
 
-/** Letters and résumés: the letter, moderncv and awesome-cv classes. */
+/** Letters and résumés: the letter, moderncv, awesome-cv and altacv classes. */
 export const letters: Family = {
   commands: {
     signature: kept('fromsig'),
@@ -33,7 +33,7 @@ export const letters: Family = {
     recipient: rewrite('mm', '\\par\\textbf{#1}\\newline#2\\par'),
     name: inResume(rewrite('mG{}', '\\signature{#1 #2}')),
     ...each(
-      'phone mobile social homepage extrainfo position github linkedin',
+      'phone mobile social homepage extrainfo position github linkedin twitter orcid location mailaddress tagline',
       inResume(rewrite('', '\\address')),
     ),
     ...each(
@@ -48,6 +48,12 @@ export const letters: Family = {
     ...each('cvitem cvline cvskill', rewrite('omm', '\\par\\textbf{#2}\\enspace#3\\par')),
     ...each('cvitemwithcomment cvlanguage', rewrite('ommm', '\\cvitem{#2}{#3\\hfill\\textit{#4}}')),
     ...each('cvdoubleitem cvcomputer', rewrite('ommmm', '\\cvitem{#2}{#3}\\cvitem{#4}{#5}')),
+    personalinfo: rewrite('m', '{\\let\\email\\address #1}'),
+    cvevent: rewrite('mmmm', '\\par\\textbf{#1}\\hfill#3\\newline\\textit{#2}\\hfill#4\\par'),
+    cvachievement: rewrite('mmm', '\\cvitem{#2}{#3}'),
+    cvref: rewrite('mmmm', '\\par\\textbf{#1}\\newline#2\\newline#3\\newline#4\\par'),
+    cvtag: rewrite('', '\\fbox'),
+    divider: rewrite('', '\\par'),
     cvlistitem: rewrite('om', '\\cvitem{•}{#2}'),
     cvlistdoubleitem: rewrite('omm', '\\cvlistitem{#2}\\cvlistitem{#3}'),
   },

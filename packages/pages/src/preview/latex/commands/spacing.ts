@@ -64,7 +64,7 @@ export const spacing: Family = {
       tex.out.breakLine();
     },
     ...each(
-      'smallskip medskip bigskip smallbreak medbreak bigbreak vfill vfil newpage clearpage cleardoublepage columnbreak eject',
+      'smallskip medskip bigskip smallbreak medbreak bigbreak vfill vfil newpage clearpage cleardoublepage columnbreak switchcolumn eject',
       endParagraph,
     ),
     vskip(tex) {

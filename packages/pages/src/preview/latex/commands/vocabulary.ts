@@ -19,6 +19,7 @@ import { layout } from './layout';
 import { lengths } from './lengths';
 import { letters } from './letters';
 import { lists } from './lists';
+import { pageHeaders } from './pageHeaders';
 import { physics } from './physics';
 import { references } from './references';
 import { slides } from './slides';
@@ -53,6 +54,7 @@ const FAMILIES: readonly Family[] = [
   lengths,
   letters,
   lists,
+  pageHeaders,
   physics,
   references,
   slides,
