@@ -10,7 +10,6 @@ export const LIMITS = {
   indexedBytes: 2 * MB,
   extractableBytes: 100 * MB,
   bookTextBytes: 30 * MB,
-  unpackedBytes: 200 * MB,
   tableColumns: 1000,
   unconfirmedImportBytes: 200 * MB,
   backupBytes: 4096 * MB,

@@ -10,6 +10,6 @@ export const BOOK_FAULTS: Readonly<Record<FileFault | 'tooLarge' | 'outOfMemory'
   protected: 'This book is protected by DRM, so only the app of the shop it came from can read it.',
   unreadable: `This file is damaged, so it can't be read here. ${ELSEWHERE}`,
   tooLarge: `Foxleaf reads files of up to ${sizeLabel(LIMITS.extractableBytes)}, and this one is larger. ${ELSEWHERE}`,
-  unpacksTooLarge: `This file unpacks to over ${sizeLabel(LIMITS.bookTextBytes)} of text or ${sizeLabel(LIMITS.unpackedBytes)} in all, which is too much to read here. ${ELSEWHERE}`,
+  unpacksTooLarge: `This file unpacks to over ${sizeLabel(LIMITS.bookTextBytes)} of text, which is too much to read here. ${ELSEWHERE}`,
   outOfMemory: `There wasn't enough memory to read this file here. ${ELSEWHERE}`,
 };

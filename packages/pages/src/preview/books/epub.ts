@@ -1,6 +1,5 @@
-import { ZipError } from '@foxleaf/core/zip/zipError';
-
-import type { Book, BookReader } from './book';
+import { mapZipErrors } from './archive';
+import type { Book } from './book';
 import { type EpubArchive, isOutside, locate, openEpubArchive } from './epubArchive';
 import { type EpubPackage, readPackage } from './epubPackage';
 import { pictureHtml } from '../markup';
@@ -97,15 +96,11 @@ async function bookOf(archive: EpubArchive, { chapters, contents }: EpubPackage)
   };
 }
 
-export const readEpub: BookReader = async (file) => {
-  try {
-    const archive = await openEpubArchive(file);
-    const found = await readPackage(archive);
-    if (found === 'protected') return found;
-    return found.chapters.some(archive.has) ? await bookOf(archive, found) : 'unreadable';
-  } catch (error) {
-    if (error instanceof ZipError && error.fault === 'too-large') return 'unpacksTooLarge';
-    if (error instanceof ZipError && error.fault === 'encrypted') return 'locked';
-    throw error;
-  }
-};
+export const readEpub = mapZipErrors(async (file) => {
+  const archive = await openEpubArchive(file);
+  const epubPackage = await readPackage(archive);
+  if (epubPackage === 'protected') return epubPackage;
+  if (!epubPackage.chapters.some(archive.has)) return 'unreadable';
+  archive.assertWithinLimit(epubPackage.chapters);
+  return bookOf(archive, epubPackage);
+});

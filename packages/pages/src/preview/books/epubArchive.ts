@@ -1,17 +1,18 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-browser.js';
 
-import { createSerial } from '@foxleaf/core/async/serial';
 import { LIMITS } from '@foxleaf/core/limits';
 import { decodePercentEscapes } from '@foxleaf/core/text/url';
 import { openZip } from '@foxleaf/core/zip/openZip';
 import type { ByteSource } from '@foxleaf/core/zip/source';
 import { ZipError } from '@foxleaf/core/zip/zipError';
 
+import { assertTextWithinLimit, createPictureReader } from './archive';
 import { parseXhtml } from '../passages/xhtml';
 
 export interface EpubArchive {
   has(path: string): boolean;
+  /** Throws if the declared sizes of `paths` exceed the text limit. Nothing is inflated. */
+  assertWithinLimit(paths: readonly string[]): void;
   /** Empty for a file that is missing. All the texts together are held to the limit. */
   text(path: string): Promise<string>;
   markup(path: string): Promise<HTMLElement>;
@@ -45,14 +46,14 @@ export async function openEpubArchive(file: ByteSource): Promise<EpubArchive> {
   // Someone who zips a book's folder again puts everything one level down.
   const container = [...entries.keys()].find((key) => key.endsWith(CONTAINER)) ?? CONTAINER;
   const entryAt = (path: string) => entries.get(container.replace(CONTAINER, '') + path);
-  const inTurn = createSerial();
-  let room: number = LIMITS.bookTextBytes;
+  const readPicture = createPictureReader(zip);
+  let remainingBytes: number = LIMITS.bookTextBytes;
 
   async function text(path: string): Promise<string> {
     const entry = entryAt(path);
     if (!entry) return '';
-    const bytes = await zip.bytesOf(entry, room);
-    room -= bytes.length;
+    const bytes = await zip.bytesOf(entry, remainingBytes);
+    remainingBytes -= bytes.length;
     const start = String.fromCharCode(...bytes.subarray(0, DECLARATION_BYTES));
     // A declaration that could be read as ASCII is not in UTF-16, whatever it says.
     const declared = DECLARED_ENCODING.exec(start)?.[1]?.replace(/^utf-16.*/i, '') ?? '';
@@ -62,15 +63,10 @@ export async function openEpubArchive(file: ByteSource): Promise<EpubArchive> {
   if (!entries.has(container)) throw new ZipError('damaged');
   return {
     has: (path) => entryAt(path) !== undefined,
+    assertWithinLimit: (paths) =>
+      assertTextWithinLimit(paths.flatMap((path) => entryAt(path) ?? [])),
     text,
     markup: async (path) => parseXhtml(await text(path)),
-    async picture(path) {
-      const entry = entryAt(path);
-      if (!entry) return null;
-      // Two at once would keep pushing each other out of the zip's read-ahead.
-      const bytes = await inTurn(() => zip.bytesOf(entry, LIMITS.linkedPictureBytes));
-      // A browser tells the kinds of bitmap apart by their content.
-      return `data:image/${path.endsWith('.svg') ? 'svg+xml' : 'png'};base64,${toBase64(bytes)}`;
-    },
+    picture: (path) => readPicture(entryAt(path)),
   };
 }

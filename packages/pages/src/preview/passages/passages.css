@@ -33,6 +33,26 @@
   font-size: 0.875em;
 }
 
+.preview-book ol:has(.doc-number):not(.doc-notes) {
+  list-style: none;
+}
+
+/* Word's own number replaces the list marker. */
+li > .doc-number {
+  display: inline-block;
+  min-width: 1.5em;
+  margin-inline-start: -1.5em;
+  white-space: pre;
+}
+
+:is(.preview-book, .preview-html) :is(th, td) {
+  vertical-align: top;
+}
+
+:is(.preview-book, .preview-html) :is(th, td) > :is(p, ul, ol) {
+  margin-block: 0.2em;
+}
+
 /* Padding on an inline link widens it for a thumb without moving the lines apart. */
 .preview-book :is(sup > a[href], a[href]:has(> sup), .doc-citation) {
   margin: 0 -8px;

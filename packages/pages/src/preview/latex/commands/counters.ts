@@ -1,3 +1,4 @@
+import { formatLetter, formatRoman } from '../../numerals';
 import { nextCommand, plainText, readName, tryExpanding } from '../engine/expansion';
 import { each, type Expander, type Family, macro, mapped, pairs, words } from '../engine/family';
 import type { Interpreter } from '../engine/interpreter';
@@ -7,37 +8,13 @@ const RESETS = pairs(`
   chapter=section,equation,figure,table,footnote section=subsection,theorem@
   subsection=subsubsection subsubsection=paragraph paragraph=subparagraph`);
 
-const ROMAN = Object.entries({
-  m: 1000,
-  cm: 900,
-  d: 500,
-  cd: 400,
-  c: 100,
-  xc: 90,
-  l: 50,
-  xl: 40,
-  x: 10,
-  ix: 9,
-  v: 5,
-  iv: 4,
-  i: 1,
-});
-
-function roman(value: number): string {
-  if (value >= 5000) return String(value);
-  const numeral = ROMAN.find(([, worth]) => worth <= value);
-  return numeral ? numeral[0] + roman(value - numeral[1]) : '';
-}
-
-const letter = (value: number): string => 'abcdefghijklmnopqrstuvwxyz'[value - 1] ?? String(value);
-
 const NUMERALS: Record<string, (value: number) => string> = {
   arabic: String,
   value: String,
-  roman,
-  Roman: (value) => roman(value).toUpperCase(),
-  alph: letter,
-  Alph: (value) => letter(value).toUpperCase(),
+  roman: formatRoman,
+  Roman: (value) => formatRoman(value).toUpperCase(),
+  alph: formatLetter,
+  Alph: (value) => formatLetter(value).toUpperCase(),
   fnsymbol: (value) => '*†‡§¶‖'[value - 1] ?? String(value),
 };
 
@@ -164,7 +141,7 @@ export const counters: Family = {
       theenumii=\alph{enumii} theenumiii=\roman{enumiii} theenumiv=\Alph{enumiv}`),
     'thetheorem@': within('section', 'theorem@'),
     ...each<Expander>('the number', (tex) => String(readNumber(tex))),
-    romannumeral: (tex) => roman(readNumber(tex)),
+    romannumeral: (tex) => formatRoman(readNumber(tex)),
     numexpr(tex) {
       let sum = readNumber(tex);
       for (let sign; (sign = tex.input.match(/ ?[-+]/y));)
