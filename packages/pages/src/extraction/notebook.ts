@@ -1,4 +1,6 @@
 import { pagesOf, type Reader } from './reader';
+import { loadPart } from '../bridge/connect';
+import type * as Encoding from '../parts/encoding';
 import { readText } from '../preview/find/marks';
 import { asPrinted, type Output, parseNotebook } from '../preview/notebook/cells';
 import { parseInert } from '../preview/render/inert';
@@ -16,7 +18,8 @@ function outputText(output: Output): string {
 
 /** The cells and what they printed, without the JSON around them or the pictures among them. */
 export const readNotebook: Reader = async (file) => {
-  const notebook = parseNotebook(new TextDecoder().decode(await file.read(0, file.size)));
+  const { decodeText } = await loadPart<typeof Encoding>('encoding');
+  const notebook = parseNotebook(decodeText(await file.read(0, file.size)));
   if (!notebook) return 'unreadable';
   return pagesOf(notebook.cells, ({ source, outputs }) =>
     [source.replace(PASTED_PICTURE, ''), ...outputs.map(outputText)].join('\n'),

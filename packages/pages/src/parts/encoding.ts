@@ -1,1 +1,1 @@
-export { encodingOf } from '@foxleaf/core/text/decode';
+export { decodeText, encodingOf } from '@foxleaf/core/text/decode';

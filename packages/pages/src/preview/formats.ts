@@ -11,7 +11,7 @@ import { svgFormat } from './web/svgFormat';
 
 interface Adapter {
   readonly format: Format;
-  /** Only a preview that has to keep up with typing needs a lower limit than the text has. */
+  /** Without it, only the limit for a text file applies. */
   readonly maxBytes?: number;
 }
 
@@ -20,6 +20,6 @@ export const FORMATS: Readonly<Record<PreviewFormat, Adapter>> = {
   latex: { format: latexFormat, maxBytes: LIMITS.previewBytes },
   table: { format: tableFormat },
   notebook: { format: notebookFormat },
-  html: { format: htmlFormat },
-  svg: { format: svgFormat },
+  html: { format: htmlFormat, maxBytes: LIMITS.previewBytes },
+  svg: { format: svgFormat, maxBytes: LIMITS.previewBytes },
 };

@@ -1,3 +1,5 @@
+import { expandFences } from './mathMl';
+
 /** What a file's own styles may still say. The rest of the look is the app's. */
 const MEANINGFUL: Readonly<Record<string, RegExp>> = {
   'font-style': /./,
@@ -14,8 +16,9 @@ const MEANINGFUL: Readonly<Record<string, RegExp>> = {
 const MOST_RULES = 400;
 
 const NOT_FOR_READING = `
-  script, style, link, meta, base, title, template, noscript, iframe, dialog, input, select,
-  textarea, annotation, annotation-xml, [hidden], [style*="display:none"], [style*="display: none"]`;
+  script, style, link, meta, base, title, template, noscript, iframe, dialog, select, textarea,
+  input:not([type=checkbox][disabled]), annotation, annotation-xml, .katex-mathml + .katex-html,
+  [hidden], [style*="display:none"], [style*="display: none"]`;
 
 /** The sanitiser would unwrap these, and their lines would run together. */
 const PLAIN_BOXES = 'article, aside, fieldset, footer, form, header, hgroup, main, nav';
@@ -74,7 +77,7 @@ function cascade(root: Element, linked: readonly StyleRule[]): Map<Element, stri
   return styles;
 }
 
-function asPlainBox(element: Element): void {
+export function replaceWithDiv(element: Element): void {
   const box = element.ownerDocument.createElement('div');
   for (const attribute of element.attributes) box.setAttributeNode(attribute.cloneNode() as Attr);
   while (element.firstChild) box.append(element.firstChild);
@@ -98,6 +101,9 @@ export function makeReadable(root: HTMLElement, linked: readonly StyleRule[] = [
     // Verse sets its lines this way. On anything else it is page layout.
     if (style && element.localName !== 'span') element.style.removeProperty('display');
   }
-  root.querySelectorAll(PLAIN_BOXES).forEach(asPlainBox);
+  // A line of verse that is a block already ends there.
+  for (const lineBreak of root.querySelectorAll('span[style*=block] + br')) lineBreak.remove();
+  root.querySelectorAll(PLAIN_BOXES).forEach(replaceWithDiv);
+  expandFences(root);
   return root;
 }

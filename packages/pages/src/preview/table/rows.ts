@@ -12,6 +12,9 @@ export interface Row {
 /** Parsing a stretch at a time keeps the cost of a stray quote near that quote. */
 const STRETCH = 16 * 1024;
 
+/** As in `a, "b, c"`. Papa Parse does not take a quote after a space to open a cell. */
+const PADDED_QUOTE = /^ +"/;
+
 function trimmed(cells: string[]): string[] {
   while (cells.at(-1)?.trim() === '') cells.pop();
   return cells;
@@ -32,7 +35,11 @@ function soundRows(text: string, delimiter: string, from: number, to: number) {
       fault = errors[0]?.code;
       if (fault) parser.abort();
       else if (from + meta.cursor !== rows.at(-1)?.to) {
-        rows.push({ cells: trimmed(data), to: from + meta.cursor });
+        const rowEnd = from + meta.cursor;
+        const cells = data.some((cell) => PADDED_QUOTE.test(cell))
+          ? cellsAsTyped(text.slice(rows.at(-1)?.to ?? from, rowEnd), delimiter)
+          : data;
+        rows.push({ cells: trimmed(cells), to: rowEnd });
       }
     },
   });
@@ -42,7 +49,7 @@ function soundRows(text: string, delimiter: string, from: number, to: number) {
 /** Quotes count only around a whole cell. Any others are shown, and swallow no later row. */
 function cellsAsTyped(line: string, delimiter: string): string[] {
   const mark = `\\u${delimiter.charCodeAt(0).toString(16).padStart(4, '0')}`;
-  const cell = new RegExp(`(?:"((?:[^"]|"")*)"|([^${mark}]*))${mark}`, 'g');
+  const cell = new RegExp(`(?: *"((?:[^"]|"")*)" *|([^${mark}]*))${mark}`, 'g');
   return Array.from(
     (line.replace(/\n$/, '') + delimiter).matchAll(cell),
     ([, quoted, bare = '']) => quoted?.replaceAll('""', '"') ?? bare,
