@@ -32,3 +32,16 @@ test('an exported PDF is offered under its own name, and leaves nothing in the c
   expect(system.received).toEqual([{ way: 'share sheet', name, mimeType, bytes }]);
   expect(disk.children(CACHE)).toEqual([]);
 });
+
+test('HTML just under 15 MB is exported whole', async () => {
+  const html = 'x'.repeat(15 * 1024 * 1024 - 1024);
+  await exportPdf(html, path);
+  expect(system.received[0].bytes.length).toBeGreaterThan(html.length);
+});
+
+if (!IOS) {
+  test('HTML over 15 MB of UTF-8 is refused instead of exported as a blank PDF', async () => {
+    await expect(exportPdf('山'.repeat(5 * 1024 * 1024), path)).rejects.toThrow('over 15 MB');
+    expect(system.received).toEqual([]);
+  });
+}

@@ -47,9 +47,13 @@ export const ExpoSharing = {
   },
 };
 
+const CHROMIUM_MAX_DATA_URL_LENGTH = 20 * 1024 * 1024;
+
 export const ExpoPrint = {
   async printToFileAsync({ html }) {
-    disk.write(`${CACHE}/print.pdf`, `%PDF ${html}`);
+    const dataUrl = `data:text/html;charset=utf-8;base64,${Buffer.from(html).toString('base64')}`;
+    const loadedHtml = IOS || dataUrl.length <= CHROMIUM_MAX_DATA_URL_LENGTH ? html : '';
+    disk.write(`${CACHE}/print.pdf`, `%PDF ${loadedHtml}`);
     return { uri: uriAt(`${CACHE}/print.pdf`), numberOfPages: 1 };
   },
 };
