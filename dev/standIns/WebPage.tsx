@@ -13,6 +13,7 @@ export function WebPage({ ref, html, title, onFrame }: WebPageProps): ReactEleme
   useImperativeHandle(ref, () => ({
     post: (text) => frame.current?.contentWindow?.postMessage(text, '*'),
     focus: () => frame.current?.contentWindow?.focus(),
+    blur: () => frame.current?.blur(),
   }));
 
   useEffect(() => {

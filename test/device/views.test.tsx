@@ -77,6 +77,12 @@ describe('the web page', () => {
     expect(allows(native.source.baseUrl, 'click')).toBe(false);
   });
 
+  test('keeps the identity of dataDetectorTypes, which iOS reads only at mount', () => {
+    const { page, native } = show();
+    screen.rerender(page());
+    expect(screen.getByTestId('webview').props.dataDetectorTypes).toBe(native.dataDetectorTypes);
+  });
+
   test('says when the system has killed it', () => {
     const { onGone } = show();
     const event = IOS ? 'contentProcessDidTerminate' : 'renderProcessGone';

@@ -6,11 +6,13 @@ import { webPageDouble } from '../../support/doubles/pages';
 
 const Page = webPageDouble();
 
+export const webViewCommands = { requestFocus: jest.fn(), injectJavaScript: jest.fn() };
+
 export function WebView({ ref, ...props }) {
   const page = useRef(null);
   useImperativeHandle(ref, () => ({
     postMessage: (frame) => page.current.post(frame),
-    requestFocus() {},
+    ...webViewCommands,
   }));
   const request = { url: props.source.baseUrl, navigationType: 'other' };
   const gone = IOS ? props.onContentProcessDidTerminate : props.onRenderProcessGone;

@@ -58,6 +58,7 @@ export const webPageDouble = (answers = {}) =>
     useImperativeHandle(ref, () => ({
       post: (frame) => void Promise.resolve(frame).then(page.current.channel.receive),
       focus() {},
+      blur() {},
     }));
     useEffect(() => {
       const onFrame = (frame) => latest.current.onFrame(frame);

@@ -18,10 +18,17 @@ export interface HandOff {
   copyText(text: string): Promise<void>;
 }
 
+export interface FocusOptions {
+  /** The page is about to focus its editor, and the soft keyboard must open with no tap on it. */
+  readonly openSoftKeyboard?: boolean;
+}
+
 export interface WebPageHandle {
   post(frame: string): void;
   /** Gives the page the keyboard. */
-  focus(): void;
+  focus(options?: FocusOptions): void;
+  /** Blurs the page's active element, which closes a soft keyboard that the page opened. */
+  blur(): void;
 }
 
 export interface WebPageProps {

@@ -136,6 +136,9 @@ export class DocumentController {
     this.tell('focus');
   };
 
+  /** On Android, `KeyboardController.dismiss` closes only the keyboard of a native text input. */
+  readonly blur = (): void => this.page?.releaseKeyboard();
+
   /** Leaving unmounts the page, and with it any edit that is still crossing the bridge. */
   async settle(): Promise<void> {
     await Promise.race([this.session?.link?.settle(), delay(LONGEST_SETTLE_MS)]);
@@ -165,7 +168,7 @@ export class DocumentController {
     const item = session && services().library.item(session.request.itemId);
     if (!page || !item || this.store.getState().failure) return;
     const { book } = fileTypeOf(item);
-    page.takeKeyboard();
+    page.takeKeyboard({ openSoftKeyboard: session.request.fresh });
     if (session.draft) this.presentText(page, session, item, session.draft);
     else if (book) void this.presentBook(page, session, item, book);
   }

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useLayoutEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { DocumentController } from './DocumentController';
@@ -8,6 +9,7 @@ import { OutlineSheet } from './OutlineSheet';
 import { useLasting } from '../../hooks/useLasting';
 import { useTheme } from '../../hooks/useTheme';
 import type { ItemParams } from '../../navigation/routes';
+import { useOverlayStore } from '../../stores/overlayStore';
 import { services } from '../../stores/services';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { Button } from '../Button';
@@ -36,6 +38,7 @@ export function DocumentSurface({
   const failure = useStore(controller.store, (state) => state.failure);
   const finding = useStore(controller.store, (state) => state.finding && state.shown);
   const opening = useStore(controller.store, ({ shown }) => itemId !== undefined && !shown);
+  const hasOverlay = useOverlayStore(({ layers }) => layers.some(({ active }) => active));
   const slow = useLasting(opening, NOTICEABLE_MS);
   const [tries, openAgain] = useReducer((count: number) => count + 1, 1);
 
@@ -50,6 +53,10 @@ export function DocumentSurface({
     () => services().library.subscribe(({ type }) => type === 'replaced' && openAgain()),
     [],
   );
+
+  useEffect(() => {
+    if (hasOverlay && KeyboardController.isVisible()) controller.blur();
+  }, [controller, hasOverlay]);
 
   return (
     <>

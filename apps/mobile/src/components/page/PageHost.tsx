@@ -13,8 +13,8 @@ import type { WebPageHandle } from '../../device/parts';
 import { services } from '../../stores/services';
 
 export interface PageChannel<Page extends Methods<Page>> extends Channel<Page> {
-  /** Gives the page the keyboard. */
-  takeKeyboard(): void;
+  readonly takeKeyboard: WebPageHandle['focus'];
+  readonly releaseKeyboard: WebPageHandle['blur'];
 }
 
 interface Props<Host, Page extends Methods<Page>> {
@@ -53,7 +53,12 @@ export function PageHost<Host extends Methods<Host>, Page extends Methods<Page>>
       loadPart: loadBuilt,
     });
     const { tell, ask } = channel.current;
-    onReady({ tell, ask, takeKeyboard: () => view.current?.focus() });
+    onReady({
+      tell,
+      ask,
+      takeKeyboard: (options) => view.current?.focus(options),
+      releaseKeyboard: () => view.current?.blur(),
+    });
   };
 
   const replace = (): void => {

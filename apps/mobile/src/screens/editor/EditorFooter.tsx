@@ -45,7 +45,10 @@ export function EditorFooter({ controller, itemId, landscape }: Props): ReactEle
             icon="down"
             label="Hide keyboard"
             tone="accent"
-            onPress={() => KeyboardController.dismiss()}
+            onPress={() => {
+              controller.blur();
+              void KeyboardController.dismiss();
+            }}
           />
         )}
       </View>

@@ -50,6 +50,8 @@ export function TitleField({ item: { id, name }, onSubmit }: Props): ReactElemen
         onSubmitEditing={onSubmit}
         selectTextOnFocus
         returnKeyType="next"
+        // Blurring would close the soft keyboard, which the page cannot reopen on Android.
+        submitBehavior="submit"
         disableFullscreenUI
         maxFontSizeMultiplier={1.5}
         keyboardAppearance={dark ? 'dark' : 'light'}
