@@ -57,3 +57,31 @@ test('exported LaTeX prints to its last line', async ({ page }) => {
   expect(pages[0]).toContain('See 1.');
   expect(pages.at(-1)).toContain('The very last line.');
 });
+
+test('a formula and a table that are wider than the page print whole', async ({ page }) => {
+  const formula = `\\begin{align*}${'x_i + '.repeat(40)}\\text{FormulaEnd}\\end{align*}`;
+  const table = `\\begin{tabular}{*{20}c}${'0.12345 & '.repeat(19)}TableEnd\\end{tabular}`;
+  await showExport(page, `${formula}\n\n${table}\\includegraphics{dot.gif}`, 'latex');
+  expect((await pagesOf(await page.pdf()))[0]).toMatch(/FormulaEnd.*TableEnd|TableEnd.*FormulaEnd/);
+});
+
+test('a page break starts a page, and never a blank one', async ({ page }) => {
+  const source = '\\newpage One\\includegraphics{dot.gif}\\newpage\n\n\\clearpage $2$\\newpage';
+  await showExport(page, source, 'latex');
+  const pages = await pagesOf(await page.pdf());
+  expect(pages).toEqual([expect.stringContaining('One'), expect.stringContaining('2')]);
+});
+
+test('a large photo is downscaled for printing', async ({ page }) => {
+  const photo = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 3200, height: 100 });
+    const pixels = new ImageData(canvas.width, canvas.height);
+    pixels.data.forEach((_, index) => (pixels.data[index] = (Math.sin(index) * 1e9) & 255));
+    canvas.getContext('2d').putImageData(pixels, 0, 0);
+    return canvas.toDataURL();
+  });
+  const options = { mode: 'source', linked: { 'photo.png': photo } };
+  const { channel } = await openDocumentPage(page, '![](photo.png)', options);
+  await page.setContent(await channel.ask('printableHtml', 'Photo'));
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 1600);
+});

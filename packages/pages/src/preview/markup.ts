@@ -24,3 +24,6 @@ export function codeHtml(code: string, language = ''): string {
 export function pictureHtml(reference: string, description: string): string {
   return `<img src="${escapeHtml(reference)}" alt="${escapeHtml(description)}">`;
 }
+
+/** Starts a page of the exported PDF. It has the `dir` that rendering adds, so export can match it. */
+export const PAGE_BREAK_HTML = '<hr class="tex-page-break" dir="auto">';

@@ -10,8 +10,19 @@ html.paper,
   overflow: visible;
 }
 
-html.paper {
+.paper {
   --font-size: 11pt;
+}
+
+/* Where widths are measured. A little under A4's text width, as printers differ in their scale. */
+.paper-offscreen {
+  position: fixed;
+  width: 600px;
+  contain: strict;
+  visibility: hidden;
+}
+
+html.paper {
   --page: #fff;
   --card: #fff;
   --well: #f2f2f2;
@@ -78,7 +89,18 @@ html.paper {
   break-after: avoid;
 }
 
-.paper :is(tr, figure, .diagram, [data-math='display']) {
+.preview .tex-page-break {
+  display: none;
+}
+
+.paper .preview .tex-page-break {
+  display: block;
+  margin: 0;
+  visibility: hidden;
+  break-before: page;
+}
+
+.paper :is(tr, figure, .tex-slide, .diagram, [data-math='display']) {
   break-inside: avoid;
 }
 

@@ -13,7 +13,7 @@ const WITHOUT_EFFECT: Record<string, string> = {
     IEEEpeerreviewmaketitle IEEEoverridecommandlockouts raggedcolumns negthinspace singlespace
     doublespace sloppypar nopagecolor restorepagecolor ContinuedFloat nobreakdash bigstrut
     decimalpoint theendnotes beamertemplatenavigationsymbolsempty songti kaishu fangsong - / ! @ + <`,
-  o: 'printnomenclature pagebreak nopagebreak nolinebreak allowdisplaybreaks printglossary framebreak',
+  o: 'printnomenclature nopagebreak nolinebreak allowdisplaybreaks printglossary framebreak',
   m: `pagestyle thispagestyle pagenumbering bibliographystyle hypersetup geometry newgeometry
     graphicspath linespread setstretch usetikzlibrary usepgfplotslibrary tikzset pgfplotsset tcbset
     tcbuselibrary sisetup urlstyle hyphenation markright fontfamily fontseries fontshape
@@ -40,7 +40,7 @@ const WITHOUT_EFFECT: Record<string, string> = {
 
 /** Commands that only move or scale their last argument, by the arguments before it. */
 const PASSED_THROUGH: Record<string, string> = {
-  '': 'mbox text rlap llap smash reflectbox unexpanded NoCaseChange afterpage oldstylenums',
+  '': 'mbox text rlap llap smash reflectbox unexpanded NoCaseChange oldstylenums',
   oo: 'makebox',
   moo: 'raisebox',
   mo: 'scalebox',
@@ -82,6 +82,7 @@ export const layout: Family = {
     ...each('hbox vbox vtop vcenter', ({ input }) => input.match(/(?:to|spread)[^{}\n]{0,40}/y)),
     // Run at once, for its definitions.
     AtBeginDocument: rewrite('m', '#1'),
+    afterpage: rewrite('m', '{\\let\\newpage\\relax\\let\\clearpage\\relax #1}'),
     twocolumn: rewrite('O{}', '#1'),
     texorpdfstring: rewrite('mm', '#1'),
     ExplSyntaxOn: ({ input }) => input.delimited('\\ExplSyntaxOff'),

@@ -1,6 +1,7 @@
 import { endParagraph } from './characters';
 import { inEms, skipLength } from './lengths';
 import { endRow } from './tables';
+import { PAGE_BREAK_HTML } from '../../markup';
 import { each, type Expander, type Family, macro, mapped } from '../engine/family';
 import type { Interpreter } from '../engine/interpreter';
 import { NAME_END } from '../engine/syntax';
@@ -64,9 +65,16 @@ export const spacing: Family = {
       tex.out.breakLine();
     },
     ...each(
-      'smallskip medskip bigskip smallbreak medbreak bigbreak vfill vfil newpage clearpage cleardoublepage columnbreak switchcolumn eject',
+      'smallskip medskip bigskip smallbreak medbreak bigbreak vfill vfil columnbreak switchcolumn eject',
       endParagraph,
     ),
+    ...each('newpage clearpage cleardoublepage', (tex) =>
+      tex.scope.bare ? endParagraph(tex) : tex.block(PAGE_BREAK_HTML),
+    ),
+    // With an option, or inside a paragraph, it only tunes TeX's own pages.
+    pagebreak(tex) {
+      if (tex.input.optional() === null && !tex.out.inParagraph) tex.insert('\\newpage');
+    },
     vskip(tex) {
       skipLength(tex);
       endParagraph(tex);
