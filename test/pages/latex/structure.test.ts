@@ -126,6 +126,16 @@ test.each([
   expect((await render(source)).texts('pre')).toEqual(['row_count < {1}']);
 });
 
+test.each([
+  ['width=2cm', 'width:5.7em'],
+  [tex`angle=0, width=.5\textwidth`, 'width:18em'],
+  ['height=1in', 'max-height:7.2em'],
+  ['scale=2', null],
+])('sizes a picture with [%s]', async (options, expectedStyle) => {
+  const page = await render(tex`\includegraphics[${options}]{logo}`);
+  expect(page.all('img')[0].getAttribute('style')).toBe(expectedStyle);
+});
+
 test('cites by number, by author and year, or by key when the entry is absent', async () => {
   const page = await render(tex`\cite[p.~2]{a,gone} \citet{k} \citep{k}
     \begin{thebibliography}{9}\bibitem{a} A\bibitem[Knuth(1984)]{k} K\end{thebibliography}`);

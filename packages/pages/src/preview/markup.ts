@@ -21,8 +21,9 @@ export function codeHtml(code: string, language = ''): string {
 }
 
 /** Shows the library item that `reference` names, or else a chip with the description. */
-export function pictureHtml(reference: string, description: string): string {
-  return `<img src="${escapeHtml(reference)}" alt="${escapeHtml(description)}">`;
+export function pictureHtml(reference: string, description: string, style = ''): string {
+  const styleAttribute = style && ` style="${escapeHtml(style)}"`;
+  return `<img src="${escapeHtml(reference)}" alt="${escapeHtml(description)}"${styleAttribute}>`;
 }
 
 /** Starts a page of the exported PDF. It has the `dir` that rendering adds, so export can match it. */

@@ -1,5 +1,6 @@
 import { count, nextNumber, setCount, setTarget, theCommand } from './counters';
 import { readBody, skipOverlay } from './environments';
+import { inEms } from './lengths';
 import { escapeHtml, pictureHtml } from '../../markup';
 import { readArguments } from '../engine/arguments';
 import { plainText, readName } from '../engine/expansion';
@@ -7,6 +8,7 @@ import { type Command, each, type Family, pairs, rewrite } from '../engine/famil
 import { foldedHtml } from '../engine/html';
 import type { Interpreter } from '../engine/interpreter';
 import { box, findScope } from '../engine/state';
+import { keyValues } from '../engine/syntax';
 
 const NOUNS = pairs(
   String.raw`figure=\figurename table=\tablename algorithm=Algorithm lstlisting=Listing`,
@@ -66,14 +68,25 @@ const caption: Command = (tex, name) => {
   tex.block(`<figcaption>${head}${tex.render(text)}</figcaption>`);
 };
 
+/** A paper page's text width, so that half of it is still legible on a phone. */
+const PAGE_LINE_EMS = 36;
+
+function getPictureStyle(options: Map<string, string>): string {
+  const width = inEms(options.get('width') ?? '', PAGE_LINE_EMS);
+  const height = inEms(options.get('height') ?? '', PAGE_LINE_EMS);
+  if (width) return `width:${width}em`;
+  return height ? `max-height:${height}em` : '';
+}
+
 export const figures: Family = {
   commands: {
     ...each('caption captionof subcaption', caption),
     ...each('includegraphics includesvg includepdf plotone', (tex) => {
       skipOverlay(tex);
-      readArguments(tex.input, 'soo');
+      const [, options = ''] = readArguments(tex.input, 'sO{}o');
       const reference = readName(tex).replace(/[{}"]/g, '');
-      tex.inline(pictureHtml(reference, reference.slice(reference.lastIndexOf('/') + 1)));
+      const fileName = reference.slice(reference.lastIndexOf('/') + 1);
+      tex.inline(pictureHtml(reference, fileName, getPictureStyle(keyValues(options))));
     }),
     ...each(
       'subfloat subfigure',

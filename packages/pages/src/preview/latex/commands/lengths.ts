@@ -21,13 +21,13 @@ const REGISTER = String.raw`\\(?:[a-zA-Z]*(?:width|height|skip|sep|size|indent|a
 const AMOUNT = String.raw`[-+ ]{0,9}(?:${NUMBER} ?(?:(?:true ?)?(?:${UNITS}|sp|fil{1,3})|${REGISTER})?|${REGISTER})`;
 const GLUE = new RegExp(`${AMOUNT}(?: ?plus${AMOUNT})?(?: ?minus${AMOUNT})?`, 'iy');
 const FIXED = new RegExp(String.raw`^([-+]?${NUMBER})\s*(${UNITS}|\\(?:text|line|column)width)`);
-const LINE_EMS = 20;
+const PHONE_LINE_EMS = 20;
 
-/** A length in ems, on a phone's line. Null when it depends on the page. */
-export function inEms(length: string): number | null {
+/** A length in ems, where `\textwidth` is `lineEms`. Null when it depends on the page. */
+export function inEms(length: string, lineEms = PHONE_LINE_EMS): number | null {
   const [, amount, unit = ''] = FIXED.exec(literal(length).trim()) ?? [];
   if (amount === undefined) return null;
-  return Number((Number(amount.replace(',', '.')) * (EMS_PER_UNIT[unit] ?? LINE_EMS)).toFixed(2));
+  return Number((Number(amount.replace(',', '.')) * (EMS_PER_UNIT[unit] ?? lineEms)).toFixed(2));
 }
 
 export function isLength(source: string): boolean {

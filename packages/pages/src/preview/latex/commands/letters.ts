@@ -33,7 +33,7 @@ export const letters: Family = {
     recipient: rewrite('mm', '\\par\\textbf{#1}\\newline#2\\par'),
     name: inResume(rewrite('mG{}', '\\signature{#1 #2}')),
     ...each(
-      'phone mobile social homepage extrainfo position github linkedin twitter orcid location mailaddress tagline',
+      'phone mobile social homepage extrainfo position github linkedin twitter xtwitter orcid location mailaddress tagline',
       inResume(rewrite('', '\\address')),
     ),
     ...each(
@@ -52,6 +52,7 @@ export const letters: Family = {
     cvevent: rewrite('mmmm', '\\par\\textbf{#1}\\hfill#3\\newline\\textit{#2}\\hfill#4\\par'),
     cvachievement: rewrite('mmm', '\\cvitem{#2}{#3}'),
     cvref: rewrite('mmmm', '\\par\\textbf{#1}\\newline#2\\newline#3\\newline#4\\par'),
+    ...each('photoL photoR', rewrite('mm', '\\centerline{\\includegraphics[width=#1]{#2}}')),
     cvtag: rewrite('', '\\fbox'),
     divider: rewrite('', '\\par'),
     cvlistitem: rewrite('om', '\\cvitem{•}{#2}'),
