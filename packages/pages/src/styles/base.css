@@ -39,19 +39,27 @@ body {
   flex-direction: row;
 }
 
-/* Containment keeps a key from laying out the other pane, and a note from covering the editor. */
+/*
+ * Containment keeps a key from laying out the other pane, and a note from covering the editor.
+ * Size containment is on each pane's child: in WebKit, `height: 100%` inside a size-contained flex
+ * item can resolve to `auto`, which leaves the editor as tall as its text and unable to scroll.
+ */
 .panes > * {
   position: relative;
   flex: 1 1 0;
   min-width: 0;
   min-height: 0;
-  contain: strict;
+  contain: content;
   scrollbar-color: var(--line) transparent;
 }
 
 /* Suggestions may hang over the preview. */
 .panes > .source-pane {
   z-index: 1;
+  contain: layout style;
+}
+
+.source-pane > .cm-editor {
   contain: size layout style;
 }
 
