@@ -116,6 +116,13 @@ test('the app turns with the device, runs on tablets and follows the system them
   assert.match(textOf('ios/Foxleaf.xcodeproj/project.pbxproj'), /TARGETED_DEVICE_FAMILY = "1,2"/);
 });
 
+test('iOS adopts the scene life cycle, without which an Xcode 27 build aborts at launch', () => {
+  assert.match(textOf('ios/Foxleaf/Info.plist'), /<string>EXExpoAppSceneDelegate<\/string>/);
+  const appDelegate = textOf('ios/Foxleaf/AppDelegate.swift');
+  assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
+});
+
 test('iOS is asked for no permission', () => {
   assert.doesNotMatch(textOf('ios/Foxleaf/Info.plist'), /UsageDescription/);
 });
