@@ -31,6 +31,7 @@ test.each([
   [tex`\expandafter\def\csname a-1\endcsname{x}\csname a-1\endcsname`, 'x'],
   [tex`\NewDocumentCommand\n{s O{d} m}{\IfBooleanTF{#1}{*}{-}#2#3}\n{a}\n*[e]{b}`, '-da*eb'],
   [tex`\newenvironment{my}[1]{(#1:}{)}\begin{my}{a}b\end{my}`, '(a:b)'],
+  [tex`\newenvironment<>{my}{(#1}{)}\begin{my}b\end{my}`, '(b)'],
   [tex`\NewDocumentEnvironment{my}{m +b}{#2#2}{#1}\begin{my}{a}b\end{my}`, 'bba'],
   [tex`\def\FrameCommand{\fbox{Title }}{\MakeFramed{}body\endMakeFramed}`, 'Titlebody'],
   [tex`\newif\ifkey\keytrue\ifkey a\iffalse b\else c\fi\else d\fi`, 'ac'],

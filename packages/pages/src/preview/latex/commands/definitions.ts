@@ -6,6 +6,8 @@ import type { Interpreter } from '../engine/interpreter';
 import { literal, NAME_END, typeable, withoutComments } from '../engine/syntax';
 
 const PARAMETER_TEXT = /[^{}\n]{0,100}/y;
+/** Beamer's mark on a definition that accepts an overlay specification. */
+const OVERLAY_MARK = /<>/y;
 const INTERNAL_NAME = /\\([a-zA-Z]*@[a-zA-Z@]*)/g;
 
 /** On one line, so that an argument's own line ends cannot form a blank line with the body's. */
@@ -103,6 +105,7 @@ export const definitions: Family = {
     ...each(
       'newcommand renewcommand providecommand DeclareRobustCommand newrobustcmd',
       (tex, command) => {
+        tex.input.match(OVERLAY_MARK);
         tex.input.flag('*');
         const [name, signature, body] = [
           readCommandName(tex),
@@ -120,6 +123,7 @@ export const definitions: Family = {
     ...each('def gdef edef xdef', readPrimitiveDefinition),
     ...each('let glet LetLtxMacro NewCommandCopy', readAlias),
     ...each('newenvironment renewenvironment', (tex) => {
+      tex.input.match(OVERLAY_MARK);
       tex.input.flag('*');
       defineEnvironment(
         tex,
