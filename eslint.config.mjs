@@ -19,8 +19,11 @@ const DEVICE_MODULES = [
   'react-native-webview',
 ];
 const ABSENT_FROM_HERMES = [
+  'Atomics',
   'Buffer',
   'DOMParser',
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
   'TextDecoder',
   'crypto',
   'document',
@@ -75,7 +78,10 @@ export default defineConfig(
     files: ['apps/mobile/{index.tsx,src/**}', 'packages/core/src/**'],
     rules: {
       'no-restricted-globals': ['error', ...ABSENT_FROM_HERMES],
-      'no-restricted-properties': ['error', { object: 'Intl', property: 'Segmenter' }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      ],
       'import/no-nodejs-modules': ['error', { allow: ['buffer'] }],
     },
   },
