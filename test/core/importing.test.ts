@@ -1,3 +1,4 @@
+import { delay } from '@foxleaf/core/async/pacing';
 import { createImporter } from '@foxleaf/core/importing/createImporter';
 import { LIMITS } from '@foxleaf/core/limits';
 
@@ -158,4 +159,23 @@ test('200 files share writes of the item list', async () => {
   await Promise.all(outcomes);
   expect(library.items()).toHaveLength(200);
   expect(storage.count('set', 'items')).toBeLessThan(5);
+});
+
+test('files that are picked together share their writes of the item list', async () => {
+  const createSlowFile = (index) =>
+    file(`${index}.txt`, 'text', {
+      copyTo: (path) => delay(10).then(() => storage.writeFile(path, 'text')),
+    });
+  const writeCountBefore = storage.count('set', 'items');
+  for (let index = 0; index < 40; index++) start(createSlowFile(index));
+  await settle(450);
+  expect(library.items()).toHaveLength(40);
+  expect(storage.count('set', 'items') - writeCountBefore).toBeLessThanOrEqual(2);
+});
+
+test('a copied file does not wait for a slow copy behind it', async () => {
+  start(file('quick.txt', 'text'));
+  start(slowFile('slow.txt'));
+  await settle(150);
+  expect(fileNames(library)).toEqual(['quick.txt']);
 });

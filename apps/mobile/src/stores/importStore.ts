@@ -30,6 +30,10 @@ interface ImportState {
 
 export const useImportStore = create<ImportState>(() => ({ jobs: [] }));
 
+/** Small files change status hundreds of times a second, and each store update renders the list. */
+const STATUS_INTERVAL_MS = 100;
+
+const pendingStatuses = new Map<string, ImportStatus>();
 let startImport: Importer;
 
 export function connectImportStore(): Unsubscribe {
@@ -40,6 +44,7 @@ export function connectImportStore(): Unsubscribe {
       verb: 'Import',
     }),
   );
+  pendingStatuses.clear();
   useImportStore.setState({ jobs: [] });
   return () => unfinishedJobs().forEach((job) => job.cancel());
 }
@@ -53,13 +58,25 @@ async function pick(wanted: 'any' | 'picture'): Promise<PickedFile[]> {
   return (await attempt(() => pickers.files(wanted), "Couldn't get those files. Try again.")) ?? [];
 }
 
+function flushStatuses(): void {
+  const jobs = useImportStore.getState().jobs.map((job) => {
+    const status = pendingStatuses.get(job.id);
+    return status ? { ...job, status } : job;
+  });
+  pendingStatuses.clear();
+  useImportStore.setState({ jobs });
+}
+
+function queueStatus(jobId: string, status: ImportStatus): void {
+  if (pendingStatuses.size === 0) setTimeout(flushStatuses, STATUS_INTERVAL_MS);
+  pendingStatuses.set(jobId, status);
+  // A tap gets its response at once.
+  if (status.state === 'cancelled') flushStatuses();
+}
+
 function startJob(file: PickedFile): ImportJob {
   const id = services().device.newId();
-  const running = startImport(file, (status) =>
-    useImportStore.setState(({ jobs }) => ({
-      jobs: jobs.map((job) => (job.id === id ? { ...job, status } : job)),
-    })),
-  );
+  const running = startImport(file, (status) => queueStatus(id, status));
   return { id, file, status: { state: 'waiting' }, ...running };
 }
 

@@ -3,6 +3,7 @@ import type { Item } from '../items/item';
 import type { Library } from '../library/library';
 import { LIMITS } from '../limits';
 import { reasonFor } from '../refusal';
+import { createBatchBarrier } from './batchBarrier';
 import { copyIn } from './copyIn';
 import type { PickedFile } from '../storage/picked';
 
@@ -38,6 +39,7 @@ export function createImporter(
 ): Importer {
   const inCopyTurn = createSerial();
   const inQuestionTurn = createSerial();
+  const waitForBatch = createBatchBarrier(inCopyTurn);
 
   return (file, onStatus) => {
     const path = library.scratchPath();
@@ -72,6 +74,7 @@ export function createImporter(
       report(size);
       // When the picker did not know the size, this is the first chance to ask.
       if (isLarge(size) && !isLarge(file.size) && !(await ask(size))) return CANCELLED;
+      await waitForBatch();
       if (phase !== 'open') return CANCELLED;
       phase = 'adopting';
       const item = await library.adopt({ path, fileName: file.name, mimeType: file.mimeType });
