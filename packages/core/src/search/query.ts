@@ -15,11 +15,12 @@ const MATCH_WORK = 32;
 const FIRST_PROGRESS_MS = 60;
 const NEXT_PROGRESS_MS = 400;
 
-const byRank = (a: Hit, b: Hit): number =>
-  Number(b.item.pinned) - Number(a.item.pinned) ||
-  Number(b.inName) - Number(a.inName) ||
-  b.count - a.count ||
-  b.item.updatedAt - a.item.updatedAt;
+/** Makes no calls: without a JIT, they were most of the time that sorting 10,000 hits took. */
+function compareRanks(a: Hit, b: Hit): number {
+  if (a.item.pinned !== b.item.pinned) return a.item.pinned ? -1 : 1;
+  if (a.inName !== b.inName) return a.inName ? -1 : 1;
+  return b.count - a.count || b.item.updatedAt - a.item.updatedAt;
+}
 
 /** One search: over the texts in memory, then the shards, then whatever is not indexed yet. */
 export class Query {
@@ -137,7 +138,7 @@ export class Query {
   }
 
   private results(): Results {
-    const hits = [...this.hits.values()].sort(byRank);
+    const hits = [...this.hits.values()].sort(compareRanks);
     return {
       names: hits.filter(({ inName }) => inName),
       contents: hits.filter(({ count }) => count > 0),
