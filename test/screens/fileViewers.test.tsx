@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { findDocumentPage } from '../support/doubles/pages';
+import { launch } from '../support/library';
 import { openCard, press, renderLibrary } from '../support/screenSteps';
 
 jest.useFakeTimers();
@@ -34,6 +36,18 @@ describe('a PDF', () => {
     await nativeSays('link', 'https://example.com/');
     expect(device.handOff.openLink.mock.calls).toEqual([['https://example.com/']]);
   });
+});
+
+test('leaving a book stores its position without waiting for the lazy write', async () => {
+  const { storage } = await open('atlas.epub');
+  await press('Read here');
+  const page = await findDocumentPage();
+  await page.tell('moved', 1234);
+  await press('Back');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  const restarted = await launch(storage.restart());
+  expect(restarted.items()[0].lastPosition).toBe(1234);
 });
 
 test('the card says when no app can open the file', async () => {

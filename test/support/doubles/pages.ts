@@ -9,7 +9,7 @@ const living = new Set();
 class PageDouble {
   /** `[name, ...arguments]` of each call from the app. */
   calls = [];
-  /** What `open` was last given. */
+  /** What `open` or `openBook` was last given. */
   document = null;
   text = '';
   revision = 0;
@@ -18,6 +18,10 @@ class PageDouble {
     this.onGone = onGone;
     this.answers = {
       open: (document) => void Object.assign(this, { document, text: document.text, revision: 0 }),
+      openBook: (book) => {
+        this.document = book;
+        return 'opened';
+      },
       snapshot: () => ({ text: this.text, revision: this.revision }),
       settle: () => ({ revision: this.revision }),
       ...answers,

@@ -217,5 +217,7 @@ export class DocumentController {
     this.waiting.length = 0;
     // A failed save shows on the item's row, and its text stays in memory.
     session?.draft?.close().catch(() => undefined);
+    // Closing a draft writes the reading position. A book has no draft.
+    if (session?.link instanceof BookLink) void Promise.allSettled([services().library.flush()]);
   }
 }
