@@ -88,6 +88,16 @@ test('nothing in an SVG file runs or loads', async ({ page }) => {
   expect(await page.evaluate('window.hasRun')).toBeUndefined();
 });
 
+test('a tap zooms a drawing in, and a second tap zooms it out', async ({ page }) => {
+  await openPreview(page, 'svg', '<svg width="900" height="300"/>');
+  const drawing = page.getByAltText('Drawing');
+  const width = await drawing.evaluate(({ offsetWidth }) => offsetWidth);
+  await page.locator('.picture').click();
+  await expect(drawing).toHaveJSProperty('offsetWidth', 3 * width);
+  await page.locator('.picture').click();
+  await expect(drawing).toHaveJSProperty('offsetWidth', width);
+});
+
 test('an HTML layout table is flattened, and a data table inside it is kept', async ({ page }) => {
   const prices = '<table><tr><td>Tea</td><td>3</td></tr></table>';
   await openPreview(page, 'html', `<table><tr><td>Receipt</td><td>${prices}</td></tr></table>`);

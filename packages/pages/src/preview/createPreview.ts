@@ -7,6 +7,7 @@ import { createSerial } from '@foxleaf/core/async/serial';
 
 import { Finder } from './find/finder';
 import type { EditedSpan, FormatHost } from './format';
+import { enablePictureZoom } from './pictureZoom';
 import type { Preview, PreviewOptions } from './preview';
 import { printableHtml } from './print';
 import { wholeCode } from './render/code';
@@ -118,6 +119,7 @@ export function createPreview(options: PreviewOptions): Preview {
     scroll();
   }
 
+  enablePictureZoom(article);
   handleTaps(article, {
     follow: (target) => app.tell('follow', target),
     copy(card) {

@@ -94,3 +94,16 @@ li > .doc-number {
 .preview-svg figure.doc-pale img {
   background: #808080;
 }
+
+.preview .picture-zoomed {
+  display: block;
+  max-height: calc(100vh - 48px);
+  overflow: auto;
+}
+
+.preview .picture-zoomed > img {
+  width: calc(3 * var(--unzoomed-width));
+  max-width: none;
+  height: auto;
+  max-height: none;
+}
