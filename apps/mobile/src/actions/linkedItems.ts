@@ -19,10 +19,10 @@ export function follow(target: string): void {
 }
 
 export async function linkedText(reference: string): Promise<string | null> {
-  const { library } = services();
+  const { library, index } = services();
   const item = resolveReference(library.items(), reference, 'text');
   if (!item || item.sizeBytes > LIMITS.previewBytes) return null;
-  return (await library.readText(item.id)).text;
+  return (await library.readText(item.id, undefined, index.getCachedEncoding(item.id))).text;
 }
 
 export async function linkedPicture(reference: string): Promise<string | null> {

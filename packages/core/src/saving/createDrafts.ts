@@ -12,7 +12,10 @@ interface Entry {
   editors: number;
 }
 
-export function createDrafts(library: Library): Drafts {
+export function createDrafts(
+  library: Library,
+  getCachedEncoding?: (id: string) => string | undefined,
+): Drafts {
   const entries = new Map<string, Entry>();
   const openings = new KeyedSerial();
   const changes = new Emitter();
@@ -44,7 +47,7 @@ export function createDrafts(library: Library): Drafts {
 
   async function load(id: string): Promise<Entry> {
     const path = library.item(id)?.storagePath;
-    const { text, lineEnd } = await library.readText(id);
+    const { text, lineEnd } = await library.readText(id, undefined, getCachedEncoding?.(id));
     if (library.item(id)?.storagePath !== path) return load(id);
     const write = (text: string) => library.saveText(id, { text, lineEnd });
     const autosave = new Autosave(text, write, () => {

@@ -1,4 +1,5 @@
 import { Catalogue } from './catalogue';
+import { stampOf } from './entry';
 import { extractNext } from './extraction';
 import { Query } from './query';
 import type { SearchIndex } from './searchIndex';
@@ -19,6 +20,12 @@ export function openSearchIndex(library: Library, memoryBytes = MEMORY_BYTES): S
   return {
     ready: catalogue.topLoaded,
     summary: (id) => catalogue.entries.get(id),
+    getCachedEncoding(id) {
+      const item = library.item(id);
+      const entry = catalogue.entries.get(id);
+      const isCurrent = item !== undefined && entry?.stamp === stampOf(item);
+      return isCurrent && entry.coverage === 'whole' ? entry.encoding : undefined;
+    },
     subscribe: catalogue.changes.subscribe,
 
     async search(text, options = {}) {

@@ -49,6 +49,8 @@ export interface SearchIndex {
   /** The summaries at the top of the library have been read. */
   readonly ready: Promise<void>;
   summary(id: string): ItemSummary | undefined;
+  /** Spares detecting an import's encoding again. Undefined unless all its current bytes were indexed. */
+  getCachedEncoding(id: string): string | undefined;
   subscribe(listener: (change: IndexChange) => void): Unsubscribe;
 
   /** Covers every saved text, and indexes on the way what is not indexed yet. */
