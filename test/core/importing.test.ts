@@ -179,3 +179,18 @@ test('a copied file does not wait for a slow copy behind it', async () => {
   await settle(150);
   expect(fileNames(library)).toEqual(['quick.txt']);
 });
+
+test('copies that are slowed by a write of the item list still form one batch', async () => {
+  const createSlowFile = (index) =>
+    file(`${index}.txt`, 'text', {
+      copyTo: (path) => delay(200).then(() => storage.writeFile(path, 'text')),
+    });
+  const adopt = jest.spyOn(library, 'adopt');
+  const finishWrite = storage.holdWhen(({ method, path }) => method === 'set' && path === 'items');
+  for (let index = 0; index < 10; index++) start(createSlowFile(index));
+  await settle(1500);
+  expect(adopt).toHaveBeenCalledTimes(1);
+  finishWrite();
+  await settle(1000);
+  expect(library.items()).toHaveLength(10);
+});

@@ -6,21 +6,31 @@ const MAX_BATCH_SIZE = 50;
 
 interface Batch {
   readonly resolvers: (() => void)[];
-  timer?: ReturnType<typeof setTimeout>;
 }
 
 /**
  * Adding a file rewrites the whole item list, and files that are added together share that write.
- * Each copied file awaits the returned function, which resolves for a whole batch at once.
+ * The returned function holds each copied file's `task`, and starts a whole batch of them at once.
  */
-export function createBatchBarrier(copyQueue: Serial): () => Promise<void> {
+export function createBatchBarrier(
+  copyQueue: Serial,
+): <Result>(task: () => Promise<Result>) => Promise<Result> {
   let openBatch: Batch | undefined;
+  let gapTimer: ReturnType<typeof setTimeout> | undefined;
+  let runningCount = 0;
 
   function releaseBatch(batch: Batch): void {
     if (openBatch !== batch) return;
     openBatch = undefined;
-    clearTimeout(batch.timer);
+    clearTimeout(gapTimer);
     for (const resolve of batch.resolvers) resolve();
+  }
+
+  /** A running batch slows the copies down, so no gap is measured until it ends. */
+  function restartGapTimer(): void {
+    const batch = openBatch;
+    clearTimeout(gapTimer);
+    if (batch && runningCount === 0) gapTimer = setTimeout(() => releaseBatch(batch), MAX_GAP_MS);
   }
 
   function startBatch(): Batch {
@@ -29,12 +39,21 @@ export function createBatchBarrier(copyQueue: Serial): () => Promise<void> {
     return batch;
   }
 
-  return () =>
-    new Promise((resolve) => {
-      const batch = (openBatch ??= startBatch());
-      batch.resolvers.push(resolve);
-      clearTimeout(batch.timer);
-      batch.timer = setTimeout(() => releaseBatch(batch), MAX_GAP_MS);
-      if (batch.resolvers.length === MAX_BATCH_SIZE) releaseBatch(batch);
-    });
+  function joinBatch(resolve: () => void): void {
+    openBatch ??= startBatch();
+    openBatch.resolvers.push(resolve);
+    if (openBatch.resolvers.length === MAX_BATCH_SIZE) releaseBatch(openBatch);
+    else restartGapTimer();
+  }
+
+  return async (task) => {
+    await new Promise<void>(joinBatch);
+    runningCount++;
+    try {
+      return await task();
+    } finally {
+      runningCount--;
+      restartGapTimer();
+    }
+  };
 }

@@ -39,7 +39,7 @@ export function createImporter(
 ): Importer {
   const inCopyTurn = createSerial();
   const inQuestionTurn = createSerial();
-  const waitForBatch = createBatchBarrier(inCopyTurn);
+  const runInBatch = createBatchBarrier(inCopyTurn);
 
   return (file, onStatus) => {
     const path = library.scratchPath();
@@ -74,7 +74,10 @@ export function createImporter(
       report(size);
       // When the picker did not know the size, this is the first chance to ask.
       if (isLarge(size) && !isLarge(file.size) && !(await ask(size))) return CANCELLED;
-      await waitForBatch();
+      return runInBatch(adoptCopy);
+    }
+
+    async function adoptCopy(): Promise<ImportOutcome> {
       if (phase !== 'open') return CANCELLED;
       phase = 'adopting';
       const item = await library.adopt({ path, fileName: file.name, mimeType: file.mimeType });
