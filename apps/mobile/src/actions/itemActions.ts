@@ -2,6 +2,7 @@ import { type Item, shownNameOf } from '@foxleaf/core/items/item';
 
 import { openWith, shareItem } from './handOff';
 import { readyToCopy } from './readyToCopy';
+import { renameItem, validateName } from './renameItem';
 import { askText, confirm, type MenuAction, showDetails, showMenu } from '../stores/dialogStore';
 import { usePlaceStore } from '../stores/placeStore';
 import { services } from '../stores/services';
@@ -17,15 +18,14 @@ function togglePin({ id, pinned }: Item): Promise<void> {
 }
 
 async function rename({ id, name }: Item): Promise<void> {
-  const { library } = services();
   const typed = await askText({
     title: 'Rename',
     label: 'Name',
     initial: name,
     verb: 'Rename',
-    problem: (answer) => library.nameProblem(id, answer),
+    problem: (answer) => validateName(id, answer),
   });
-  if (typed !== null) await attempt(() => library.rename(id, typed), "Couldn't rename this file");
+  if (typed !== null) await renameItem(id, typed);
 }
 
 function duplicate({ id }: Item): Promise<void> {
