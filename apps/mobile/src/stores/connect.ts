@@ -11,6 +11,7 @@ import { connectDraftStore } from './draftStore';
 import { connectImportStore } from './importStore';
 import { connectIndexStore } from './indexStore';
 import { connectLibraryStore } from './libraryStore';
+import { reportFailedSaves } from './reportFailedSaves';
 import { connectRestoreStore } from './restoreStore';
 import { connectSearchStore } from './searchStore';
 import { provideServices, type Services, services } from './services';
@@ -70,6 +71,7 @@ export async function connect(device: DeviceParts): Promise<Unsubscribe> {
     connectBackupStore(),
     connectRestoreStore(),
     saveOnBackgrounding(),
+    reportFailedSaves(),
     dismissDialog,
     dismissToast,
   ];

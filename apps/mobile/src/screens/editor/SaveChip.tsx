@@ -8,6 +8,12 @@ import { Tappable } from '../../components/Tappable';
 import { useTheme } from '../../hooks/useTheme';
 import { useSaveState } from '../../stores/draftStore';
 import { services } from '../../stores/services';
+import { toast } from '../../stores/toastStore';
+
+async function retrySave(itemId: string): Promise<void> {
+  const isSaved = await services().drafts.save(itemId);
+  if (!isSaved) toast("Still can't save. Keep Foxleaf open, and free up some space.", 'error');
+}
 
 export function SaveChip({ itemId }: { readonly itemId: string }): ReactElement {
   const { reduceMotion } = useTheme();
@@ -15,11 +21,7 @@ export function SaveChip({ itemId }: { readonly itemId: string }): ReactElement 
 
   if (state === 'error') {
     return (
-      <Tappable
-        aria-live="assertive"
-        onPress={() => void services().drafts.save(itemId)}
-        style={styles.retry}
-      >
+      <Tappable aria-live="assertive" onPress={() => void retrySave(itemId)} style={styles.retry}>
         <Badge label="Save failed – retry" tone="danger" />
       </Tappable>
     );
