@@ -165,3 +165,39 @@ test('text past the limit gets the file card, which names the limit', async () =
   expect(screen.getByText(/up to 20 MB/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open with…' })).toBeOnTheScreen();
 });
+
+test('leaving after a failed save names the unsaved note', async () => {
+  const { page, storage } = await editAsh();
+  storage.failWrites();
+  await page.type('!');
+  await press('Back');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Couldn't save “Ash”/);
+});
+
+test('a failed retry says what to do', async () => {
+  const { page, storage } = await editAsh();
+  storage.failWrites();
+  await page.type('!');
+  await pass(810);
+  await press('Save failed – retry');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/free up some space/);
+});
+
+test('Enter on an invalid title keeps the focus in the field', async () => {
+  const { page } = await editAsh();
+  const title = screen.getByLabelText('Title');
+  fireEvent.changeText(title, 'Lecture 4: limits');
+  await act(async () => fireEvent(title, 'submitEditing'));
+  expect(title).toHaveProp('submitBehavior', 'submit');
+  expect(page.calls).not.toContainEqual(['focus']);
+});
+
+test('a truncating label covers the title only while the field is blurred', async () => {
+  await editAsh();
+  const title = screen.getByLabelText('Title');
+  const queryLabel = () => screen.queryByText('Rowan', { includeHiddenElements: true });
+  fireEvent.changeText(title, 'Rowan');
+  expect(queryLabel()).toHaveProp('numberOfLines', 1);
+  fireEvent(title, 'focus');
+  expect(queryLabel()).toBeNull();
+});

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../theme/icons';
@@ -72,17 +72,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="excerpt"
-          tone="danger"
-          style={styles.error}
-        >
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} style={styles.error} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ interface ItemState {
   /** Why the item could not be opened. */
   readonly failure: string | null;
   readonly counts: Counts | null;
+  readonly isTitleFocused: boolean;
   readonly finding: boolean;
   readonly found: FindStatus | null;
   readonly outlining: boolean;
@@ -19,6 +20,7 @@ export const UNOPENED: ItemState = {
   shown: false,
   failure: null,
   counts: null,
+  isTitleFocused: false,
   finding: false,
   found: null,
   outlining: false,

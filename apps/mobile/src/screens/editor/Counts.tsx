@@ -23,7 +23,7 @@ export function Counts({ store }: { readonly store: DocumentStore }): ReactEleme
       variant="meta"
       tone="softInk"
       centered
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={1.3}
       style={styles.counts}
     >
       {figures?.join(' · ') ?? 'Counting…'}

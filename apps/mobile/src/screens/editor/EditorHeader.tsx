@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { offers } from '@foxleaf/core/items/fileTypes';
 
 import { SaveChip } from './SaveChip';
-import { TitleField } from './TitleField';
+import { TitleBar } from './TitleBar';
+import { useIsHeaderHidden } from './useIsHeaderHidden';
 import { showItemMenu } from '../../actions/itemActions';
 import { exportActions, wayfindingActions } from '../../components/document/documentActions';
 import type { DocumentController } from '../../components/document/DocumentController';
 import { IconButton } from '../../components/IconButton';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { Segmented } from '../../components/Segmented';
 import { useItem } from '../../stores/libraryStore';
-import { space } from '../../theme/metrics';
 
 const MODES = [
   { value: 'source', label: 'Edit' },
@@ -37,7 +35,8 @@ export function EditorHeader({
 }: Props): ReactElement | null {
   const item = useItem(itemId);
   const mode = useStore(controller.store, ({ layout }) => layout.mode);
-  if (!item) return null;
+  const isHidden = useIsHeaderHidden(controller.store);
+  if (!item || isHidden) return null;
 
   const isLive = offers(item, 'live');
   const showMore = (): void =>
@@ -51,13 +50,15 @@ export function EditorHeader({
       options={MODES}
       value={mode}
       onChange={controller.setMode}
-      style={landscape ? styles.besideTitle : styles.underTitle}
+      inline={landscape}
     />
   );
   return (
     <>
-      <ScreenHeader
-        title={<TitleField key={item.id} item={item} onSubmit={controller.focus} />}
+      <TitleBar
+        key={item.id}
+        controller={controller}
+        item={item}
         onBack={onBack}
         right={
           <>
@@ -71,8 +72,3 @@ export function EditorHeader({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  besideTitle: { width: 232, marginLeft: space.sm },
-  underTitle: { marginHorizontal: space.md, marginBottom: space.xs },
-});

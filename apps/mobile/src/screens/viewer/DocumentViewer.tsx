@@ -15,7 +15,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Segmented } from '../../components/Segmented';
-import { space } from '../../theme/metrics';
+import { useHasRail } from '../../hooks/useHasRail';
 
 const MODES = [
   { value: 'source', label: 'Source' },
@@ -30,6 +30,7 @@ interface Props {
 
 export function DocumentViewer({ item, query, onFailure }: Props): ReactElement {
   const { controller, leave } = useDocumentController(true);
+  const hasWideHeader = useHasRail();
   const mode = useStore(controller.store, ({ layout }) => layout.mode);
   const failure = useStore(controller.store, (state) => state.failure);
   useLayoutEffect(() => {
@@ -37,23 +38,29 @@ export function DocumentViewer({ item, query, onFailure }: Props): ReactElement 
   }, [failure, onFailure]);
 
   const showMore = (): void => showItemMenu(item, exportActions(controller, item));
+  const modes = fileTypeOf(item).preview && (
+    <Segmented
+      label="Mode"
+      options={MODES}
+      value={mode}
+      onChange={controller.setMode}
+      inline={hasWideHeader}
+    />
+  );
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <ScreenHeader
           title={shownNameOf(item)}
           onBack={leave}
-          right={<IconButton icon="more" label="More" onPress={showMore} />}
+          right={
+            <>
+              {hasWideHeader && modes}
+              <IconButton icon="more" label="More" onPress={showMore} />
+            </>
+          }
         />
-        {fileTypeOf(item).preview && (
-          <Segmented
-            label="Mode"
-            options={MODES}
-            value={mode}
-            onChange={controller.setMode}
-            style={styles.modes}
-          />
-        )}
+        {!hasWideHeader && modes}
         <DocumentSurface controller={controller} editable={false} itemId={item.id} query={query} />
         <ReadingBar controller={controller} item={item} />
       </KeyboardAvoidingView>
@@ -63,5 +70,4 @@ export function DocumentViewer({ item, query, onFailure }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
-  modes: { maxWidth: 420, marginHorizontal: space.md, marginBottom: space.sm },
 });
