@@ -91,3 +91,23 @@ test('a picture for a note becomes an item, or says why not', async () => {
   expect(await pickPicture({ size: 60 * MB })).toBeNull();
   expect(screen.getByText('Not enough space')).toBeOnTheScreen();
 });
+
+test('Back from one of several imported files returns to their list', async () => {
+  await pick(['a.md', '# A'], ['b.md', '# B']);
+  await press(/^a\.md/);
+  await press('Back');
+  expect(await screen.findByText('2 of 2 imported')).toBeOnTheScreen();
+});
+
+test('Back from the only imported file returns to the Library', async () => {
+  await pick(['a.md', '# A']);
+  await press(/^a\.md/);
+  await press('Back');
+  expect(button('Add')).toBeOnTheScreen();
+});
+
+test('an empty file says that it is empty', async () => {
+  await pick(['a.md', '']);
+  await press(/^a\.md/);
+  expect(await screen.findByText('This file is empty')).toBeOnTheScreen();
+});

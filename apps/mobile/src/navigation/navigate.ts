@@ -28,6 +28,11 @@ export function openItem(item: Item, where: Omit<ItemParams, 'itemId'> = {}): vo
   show(item.kind === 'imported' ? 'Viewer' : 'Editor', { ...where, itemId: item.id });
 }
 
+/** Opens the Viewer on top of the current screen, to which Back then returns. */
+export function pushViewer(item: Item): void {
+  stackRef.navigate('Viewer', { itemId: item.id });
+}
+
 export function editItem(item: Item): void {
   show('Editor', { itemId: item.id });
 }

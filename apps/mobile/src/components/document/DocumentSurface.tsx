@@ -10,6 +10,8 @@ import { useLasting } from '../../hooks/useLasting';
 import { useTheme } from '../../hooks/useTheme';
 import type { ItemParams } from '../../navigation/routes';
 import { useOverlayStore } from '../../stores/overlayStore';
+import { useSaveState } from '../../stores/draftStore';
+import { useItem } from '../../stores/libraryStore';
 import { services } from '../../stores/services';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { Button } from '../Button';
@@ -40,6 +42,9 @@ export function DocumentSurface({
   const opening = useStore(controller.store, ({ shown }) => itemId !== undefined && !shown);
   const hasOverlay = useOverlayStore(({ layers }) => layers.some(({ active }) => active));
   const slow = useLasting(opening, NOTICEABLE_MS);
+  const readOnlyItem = useItem(editable ? undefined : itemId);
+  const hasUnsavedText = useSaveState(readOnlyItem?.id) === 'error';
+  const isEmpty = readOnlyItem?.sizeBytes === 0 && !hasUnsavedText;
   const [tries, openAgain] = useReducer((count: number) => count + 1, 1);
 
   useLayoutEffect(
@@ -58,6 +63,7 @@ export function DocumentSurface({
     if (hasOverlay && KeyboardController.isVisible()) controller.blur();
   }, [controller, hasOverlay]);
 
+  const coverStyle = [StyleSheet.absoluteFill, { backgroundColor: colors.page }];
   return (
     <>
       {finding && <FindBar controller={controller} editable={editable} />}
@@ -70,7 +76,7 @@ export function DocumentSurface({
           onGone={controller.detach}
         />
         {(failure !== null || slow) && (
-          <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}>
+          <View style={coverStyle}>
             {failure === null ? (
               <Loading label="Opening…" />
             ) : (
@@ -78,6 +84,15 @@ export function DocumentSurface({
                 <Button label="Try again" icon="retry" onPress={openAgain} />
               </EmptyState>
             )}
+          </View>
+        )}
+        {isEmpty && (
+          <View style={coverStyle}>
+            <EmptyState
+              mood="sniffing"
+              title="This file is empty"
+              text="Tap Edit to write in it."
+            />
           </View>
         )}
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ImportStatus, isFinished } from '@foxleaf/core/importing/createImporter';
 import { fileTypeOf, knownFileType } from '@foxleaf/core/items/fileTypes';
-import { shownNameOf } from '@foxleaf/core/items/item';
+import { type Item, shownNameOf } from '@foxleaf/core/items/item';
 import { splitFileName } from '@foxleaf/core/items/names';
 import { sizeLabel } from '@foxleaf/core/text/labels';
 
@@ -14,8 +14,8 @@ import { KindTile } from '../../components/KindTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Tappable } from '../../components/Tappable';
 import { useTheme } from '../../hooks/useTheme';
-import { openItem } from '../../navigation/navigate';
-import type { ImportJob } from '../../stores/importStore';
+import { openItem, pushViewer } from '../../navigation/navigate';
+import { type ImportJob, useImportStore } from '../../stores/importStore';
 import { useItem } from '../../stores/libraryStore';
 import { radius, space } from '../../theme/metrics';
 
@@ -42,6 +42,12 @@ function detailOf({ file: { size }, status }: ImportJob): string {
   }
 }
 
+/** Back returns to the Import screen only if it lists other files. */
+function openImportedItem(item: Item): void {
+  if (useImportStore.getState().jobs.length > 1) pushViewer(item);
+  else openItem(item);
+}
+
 export const ImportCard = memo(function ImportCard({ job }: { job: ImportJob }): ReactElement {
   const { colors } = useTheme();
   const { file, status } = job;
@@ -55,7 +61,7 @@ export const ImportCard = memo(function ImportCard({ job }: { job: ImportJob }):
       <KindTile type={type} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <AppText variant="cardTitle" numberOfLines={1} style={styles.grows}>
+          <AppText variant="cardTitle" numberOfLines={2} style={styles.grows}>
             {name}
           </AppText>
           <Badge {...BADGES[status.state]} />
@@ -89,7 +95,7 @@ export const ImportCard = memo(function ImportCard({ job }: { job: ImportJob }):
 
   if (!item) return <View style={card}>{content}</View>;
   return (
-    <Tappable onPress={() => openItem(item)} style={card}>
+    <Tappable onPress={() => openImportedItem(item)} style={card}>
       {content}
     </Tappable>
   );
