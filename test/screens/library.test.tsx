@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { fileNames, idOf, launch, textOf } from '../support/library';
 import { renderApp } from '../support/renderApp';
@@ -49,6 +50,14 @@ describe('the list', () => {
     expect(storage.calls.filter(({ path }) => path.endsWith('.md'))).toEqual([]);
   });
 
+  test('scrolls to its top for a new note', async () => {
+    await renderLibrary(TREES);
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    await press('Add');
+    await press('New Text');
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
+  });
+
   test('is narrowed by a chip, and says when nothing is left', async () => {
     await renderLibrary([note('Ash'), { fileName: 'run.py', content: 'pass', hoursAgo: 1 }]);
     await press('Code', 'radio');
@@ -75,6 +84,30 @@ describe('item actions', () => {
     await press('Rename');
     expect(cardNames()).toEqual(['Birch', 'Elm', 'Oak']);
     expect(fileNames(await stored(storage))).toEqual(['Birch.md', 'Elm.md', 'Oak.md']);
+  });
+
+  test.each([
+    ['stack', 'stack.yml'],
+    ['stack.YML', 'stack.yml'],
+    ['stack.v2', 'stack.v2.yml'],
+  ])('an import renamed to %s is listed as %s', async (typedName, expectedName) => {
+    await renderLibrary([{ fileName: 'compose.yml', content: 'a: 1' }]);
+    await chooseAction('compose.yml', 'Rename');
+    fireEvent.changeText(screen.getByLabelText('Name'), typedName);
+    await press('Rename');
+    expect(cardNames()).toEqual([expectedName]);
+  });
+
+  test('the position of the tap that closes a dialog is blocked for 300 ms', async () => {
+    await renderLibrary(TREES);
+    await chooseAction('Ash', 'Delete');
+    const cancelButton = screen.getByRole('button', { name: 'Cancel' });
+    const touch = { nativeEvent: { pageX: 100, pageY: 400 } };
+    fireEvent(cancelButton, 'startShouldSetResponderCapture', touch);
+    fireEvent.press(cancelButton);
+    expect(screen.getByTestId('double-tap-guard')).toHaveStyle({ left: 78, top: 378, width: 44 });
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
   });
 
   test('a duplicate is unpinned and has the same text', async () => {

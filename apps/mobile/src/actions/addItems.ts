@@ -2,6 +2,7 @@ import type { NoteKind } from '@foxleaf/core/items/item';
 
 import { openItem, openScreen } from '../navigation/navigate';
 import { pickAndImport } from '../stores/importStore';
+import { scrollLibraryToTop } from '../stores/libraryStore';
 import { services } from '../stores/services';
 import { attempt } from '../stores/toastStore';
 
@@ -13,9 +14,13 @@ export async function addNote(kind: NoteKind): Promise<void> {
   creating = true;
   const note = await attempt(() => services().library.createNote(kind), "Couldn't create the note");
   creating = false;
-  if (note) openItem(note, { fresh: true });
+  if (!note) return;
+  scrollLibraryToTop();
+  openItem(note, { fresh: true });
 }
 
 export async function importFiles(): Promise<void> {
-  if (await pickAndImport()) openScreen('Import');
+  if (!(await pickAndImport())) return;
+  scrollLibraryToTop();
+  openScreen('Import');
 }

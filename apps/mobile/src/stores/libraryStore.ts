@@ -10,14 +10,22 @@ interface LibraryState {
   /** Pinned first, then newest modified. */
   readonly items: readonly Item[];
   readonly filter: Filter | 'all';
+  /** Incremented to scroll the list to its top. */
+  readonly scrollRequestCount: number;
   setFilter(filter: Filter | 'all'): void;
 }
 
 export const useLibraryStore = create<LibraryState>((set) => ({
   items: [],
   filter: 'all',
+  scrollRequestCount: 0,
   setFilter: (filter) => set({ filter }),
 }));
+
+/** New items are listed first, so they would be off screen in a scrolled list. */
+export function scrollLibraryToTop(): void {
+  useLibraryStore.setState((state) => ({ scrollRequestCount: state.scrollRequestCount + 1 }));
+}
 
 export function useItem(id: string | undefined): Item | undefined {
   return useLibraryStore(() => (id === undefined ? undefined : services().library.item(id)));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useOverlayStore } from '../../stores/overlayStore';
 import { Inert } from '../Inert';
 
@@ -14,11 +15,13 @@ export function OverlayHost({ children }: { readonly children: ReactNode }): Rea
   return (
     <>
       <Inert when={top !== undefined}>{children}</Inert>
-      {layers.map((layer) => (
-        <Inert key={layer.id} when={layer !== top} style={StyleSheet.absoluteFill}>
-          {layer.content}
-        </Inert>
-      ))}
+      <DoubleTapGuard isOverlayOpen={top !== undefined}>
+        {layers.map((layer) => (
+          <Inert key={layer.id} when={layer !== top} style={StyleSheet.absoluteFill}>
+            {layer.content}
+          </Inert>
+        ))}
+      </DoubleTapGuard>
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Gliding, ListCell } from '../../components/ListCell';
 import { useTabInSight } from '../../hooks/useTabInSight';
 import { useTheme } from '../../hooks/useTheme';
 import { useDialogStore } from '../../stores/dialogStore';
+import { useLibraryStore } from '../../stores/libraryStore';
 import { FLOATING_BUTTON_ROOM } from '../../theme/metrics';
 import { BackupReminder } from '../backup/BackupReminder';
 
@@ -43,6 +44,14 @@ export function Timeline({ items }: { readonly items: readonly Item[] }): ReactE
   const list = useRef<FlatList<Item>>(null);
   const gliding = useGliding();
   useScrollToTop(list);
+  useEffect(
+    () =>
+      useLibraryStore.subscribe((state, previous) => {
+        if (state.scrollRequestCount === previous.scrollRequestCount) return;
+        list.current?.scrollToOffset({ offset: 0, animated: false });
+      }),
+    [],
+  );
 
   return (
     <Gliding value={gliding}>
