@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { services } from '../../apps/mobile/src/stores/services';
 import { findDocumentPage } from '../support/doubles/pages';
@@ -48,4 +49,14 @@ test('results are called incomplete until a PDF is read, by a new page if the fi
   expect(screen.queryByText(/incomplete/)).toBeNull();
   await openCard('sets.pdf');
   expect((await screen.findByTestId('pdf')).props.firstPage).toBe(1);
+});
+
+test('a second tap on the Search tab focuses the query box', async () => {
+  jest.useFakeTimers();
+  await renderLibrary([note('Plums')]);
+  const focus = jest.spyOn(TextInput.prototype, 'focus').mockClear();
+  await press('Search', 'tab');
+  expect(focus).not.toHaveBeenCalled();
+  await press('Search', 'tab');
+  expect(focus).toHaveBeenCalledTimes(1);
 });

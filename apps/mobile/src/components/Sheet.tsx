@@ -21,7 +21,7 @@ const CLOSING_DRAG = 80;
 interface SheetProps {
   readonly visible: boolean;
   readonly title: string;
-  /** The child is a list that scrolls by itself, and gets a fixed height to fill. */
+  /** The child is a list that scrolls by itself. */
   readonly list?: boolean;
   readonly children: ReactNode;
   onClose(): void;
@@ -65,7 +65,7 @@ function Panel({
       <Animated.View
         style={[
           styles.panel,
-          list && styles.tall,
+          list && styles.listPanel,
           { backgroundColor: colors.card, paddingBottom: insets.bottom + space.sm },
           slide,
         ]}
@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.dialog,
     borderTopRightRadius: radius.dialog,
   },
-  tall: { height: 560 },
+  listPanel: { maxHeight: 560 },
   grabber: {
     position: 'absolute',
     top: space.sm,

@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement | null {
   const surface = { backgroundColor: inverse.well, boxShadow: `0 6px 20px ${colors.shadow}` };
   return (
     <KeyboardStickyView style={[styles.dock, { bottom: insets.bottom + lift }]}>
-      <Animated.View style={rise}>
+      <Animated.View style={[styles.frame, rise]}>
         <View accessible role="alert" style={[styles.toast, surface]}>
           <Icon name={latest.tone} color={inverse[ICON_TONES[latest.tone]]} />
           <AppText style={[styles.message, { color: inverse.ink }]}>{latest.message}</AppText>
@@ -61,6 +61,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  // Without this limit, Yoga lets a wrapped message overflow the dock by the icon's width.
+  frame: { maxWidth: '100%' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tabs } from './Tabs';
 import { AppText } from '../components/AppText';
-import { Fox } from '../components/Fox';
 import { KindTile } from '../components/KindTile';
 import { useIsWide } from '../hooks/useIsWide';
-import { useLibraryStore } from '../stores/libraryStore';
 import { space } from '../theme/metrics';
 
 const KINDS = ['markdown', 'text', 'latex', 'pdf', 'code', 'other'] as const;
@@ -16,22 +14,17 @@ export function HomeScreen(): ReactElement {
   return useIsWide() ? <NothingOpen /> : <Tabs />;
 }
 
+/** It has no fox, because the list beside it may show one. */
 function NothingOpen(): ReactElement {
-  const empty = useLibraryStore(({ items }) => items.length === 0);
   return (
     <View style={styles.centre}>
-      {/* An empty library has its own fox, right beside this. */}
-      {empty ? (
-        <View style={styles.kinds}>
-          {KINDS.map((kind) => (
-            <KindTile key={kind} type={{ emblem: kind, tint: kind }} size={48} />
-          ))}
-        </View>
-      ) : (
-        <Fox mood="welcoming" size={150} still />
-      )}
+      <View style={styles.kinds}>
+        {KINDS.map((kind) => (
+          <KindTile key={kind} type={{ emblem: kind, tint: kind }} size={48} />
+        ))}
+      </View>
       <AppText tone="softInk" centered>
-        {empty ? 'Your notes and files will open here.' : 'Pick a note or a file to open it here.'}
+        Your notes and files open here.
       </AppText>
     </View>
   );

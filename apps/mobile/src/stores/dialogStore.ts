@@ -14,6 +14,7 @@ export interface TextQuestion {
   readonly title: string;
   readonly label: string;
   readonly initial?: string;
+  readonly placeholder?: string;
   readonly verb: string;
   /** Why an answer cannot be taken, or null when it can. */
   readonly problem?: (answer: string) => string | null;

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    minHeight: 50,
+    minHeight: 48,
     paddingHorizontal: 20,
     paddingVertical: space.sm,
   },

@@ -12,7 +12,7 @@ interface TextDialogProps {
 }
 
 export function TextDialog({ visible, question, onAnswer }: TextDialogProps): ReactElement {
-  const { title, label, initial = '', verb, problem, keyboard } = question;
+  const { title, label, initial = '', placeholder, verb, problem, keyboard } = question;
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string | null>(null);
 
@@ -34,6 +34,7 @@ export function TextDialog({ visible, question, onAnswer }: TextDialogProps): Re
       <TextField
         label={label}
         defaultValue={initial}
+        placeholder={placeholder}
         error={error}
         keyboardType={keyboard}
         autoFocus

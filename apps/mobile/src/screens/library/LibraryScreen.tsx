@@ -11,7 +11,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterChips } from '../../components/FilterChips';
 import { Screen } from '../../components/Screen';
 import { TabTitle } from '../../components/TabTitle';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useLibraryStore } from '../../stores/libraryStore';
+import { space } from '../../theme/metrics';
 
 const NONE_OF_KIND = {
   notes: 'No notes yet',
@@ -22,9 +24,19 @@ const NONE_OF_KIND = {
 
 export function LibraryScreen(): ReactElement {
   const empty = useLibraryStore(({ items }) => items.length === 0);
+  const filter = useLibraryStore((state) => state.filter);
+  const setFilter = useLibraryStore((state) => state.setFilter);
+  const isShort = useIsShort();
   return (
     <Screen>
-      <TabTitle>Library</TabTitle>
+      <View style={isShort && styles.inlineHeader}>
+        <TabTitle>Library</TabTitle>
+        {!empty && (
+          <View style={isShort && styles.inlineChips}>
+            <FilterChips value={filter} onChange={setFilter} />
+          </View>
+        )}
+      </View>
       <View style={styles.content}>
         {empty ? <Welcome /> : <Shelf />}
         <AddButton />
@@ -54,25 +66,21 @@ function Shelf(): ReactElement {
     [filter, items],
   );
 
+  if (filter === 'all' || shown.length > 0) return <Timeline key={filter} items={shown} />;
   return (
-    <>
-      <FilterChips value={filter} onChange={setFilter} />
-      {filter !== 'all' && shown.length === 0 ? (
-        <EmptyState
-          aboveButton
-          mood="sniffing"
-          title={NONE_OF_KIND[filter]}
-          text="Tap + to write a note or bring in a file."
-        >
-          <Button label="Show everything" variant="secondary" onPress={() => setFilter('all')} />
-        </EmptyState>
-      ) : (
-        <Timeline key={filter} items={shown} />
-      )}
-    </>
+    <EmptyState
+      aboveButton
+      mood="sniffing"
+      title={NONE_OF_KIND[filter]}
+      text="Tap + to write a note or bring in a file."
+    >
+      <Button label="Show everything" variant="secondary" onPress={() => setFilter('all')} />
+    </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
+  inlineHeader: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: space.sm },
+  inlineChips: { flexShrink: 1 },
   content: { flex: 1 },
 });

@@ -12,10 +12,11 @@ import { TabTitle } from '../../components/TabTitle';
 import { TextField } from '../../components/TextField';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useTabInSight } from '../../hooks/useTabInSight';
+import type { TabScreenProps } from '../../navigation/routes';
 import { useSearchStore } from '../../stores/searchStore';
 import { space } from '../../theme/metrics';
 
-export function SearchScreen(): ReactElement {
+export function SearchScreen({ navigation }: TabScreenProps<'Search'>): ReactElement {
   const { text, filter, answer, setText, setFilter, setVisible } = useSearchStore();
   const field = useRef<TextInput>(null);
   const short = useIsShort();
@@ -25,6 +26,14 @@ export function SearchScreen(): ReactElement {
     setVisible(inSight);
     return () => setVisible(false);
   }, [inSight, setVisible]);
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) field.current?.focus();
+      }),
+    [navigation],
+  );
 
   const clear = (): void => {
     setText('');
@@ -51,7 +60,9 @@ export function SearchScreen(): ReactElement {
           }
           style={short ? styles.fieldBeside : styles.field}
         />
-        <FilterChips value={filter} onChange={setFilter} />
+        <View style={short && styles.chipsBeside}>
+          <FilterChips value={filter} onChange={setFilter} />
+        </View>
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
         {answer ? <SearchResults answer={answer} /> : <RecentItems filter={filter} />}
@@ -65,5 +76,6 @@ const styles = StyleSheet.create({
   field: { marginHorizontal: space.md, marginTop: space.sm, marginBottom: space.xs },
   results: { flex: 1 },
   oneLine: { flexDirection: 'row', alignItems: 'center', paddingTop: space.sm },
-  fieldBeside: { flex: 1, marginLeft: space.md },
+  fieldBeside: { flexGrow: 1, width: 200, marginLeft: space.md },
+  chipsBeside: { flexShrink: 1 },
 });

@@ -25,6 +25,7 @@ export function PageBar({ page, pageCount, upright, onTurn }: Props): ReactEleme
     const answer = await askText({
       title: 'Go to page',
       label: 'Page number',
+      placeholder: `1 to ${pageCount}`,
       verb: 'Go',
       keyboard: 'number-pad',
       problem(text) {
