@@ -12,6 +12,9 @@ const PHONE = { width: 390, height: 800 };
 const TABLET = { width: 1280, height: 800 };
 const GAP = 24;
 const SETTLE_MS = 1000;
+const PIXEL_RATIO = 2;
+/** The samples are dated relative to the clock, so a fixed time gives the same timeline each run. */
+const CLOCK_TIME = new Date(2027, 0, 8, 14, 20);
 
 const FRAME = `body { display: flex; gap: ${GAP}px; margin: 0; width: max-content }
   img { border-radius: 28px; outline: 1px solid #8886; outline-offset: -1px }`;
@@ -52,8 +55,10 @@ async function tabletScreens(page: Page): Promise<string[]> {
 }
 
 async function saveSideBySide(browser: Browser, file: string, screens: string[]): Promise<void> {
-  const page = await browser.newPage();
-  const pictures = screens.map((screen) => `<img src="data:image/png;base64,${screen}">`);
+  const page = await browser.newPage({ deviceScaleFactor: PIXEL_RATIO });
+  const pictures = screens.map(
+    (screen) => `<img srcset="data:image/png;base64,${screen} ${PIXEL_RATIO}x">`,
+  );
   await page.setContent(`<!doctype html><style>${FRAME}</style>${pictures.join('')}`);
   await page.locator('body').screenshot({ path: path.join(IMAGES, file), omitBackground: true });
 }
@@ -67,7 +72,8 @@ async function takeScreenshots(): Promise<void> {
       phone: phoneScreens,
       tablet: tabletScreens,
     })) {
-      const page = await browser.newPage({ baseURL: server.url });
+      const page = await browser.newPage({ baseURL: server.url, deviceScaleFactor: PIXEL_RATIO });
+      await page.clock.setSystemTime(CLOCK_TIME);
       await openApp(page, '?samples');
       await saveSideBySide(browser, `${name}.png`, await screensOf(page));
     }
