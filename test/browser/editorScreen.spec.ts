@@ -41,6 +41,16 @@ test('text typed just before Back is kept, and names the note', async ({ page })
   await expect(source(page)).toHaveText('plum');
 });
 
+test('hardware keys reach the note again after a dialog closes', async ({ page }) => {
+  await startNote(page, { text: 'plum' });
+  await more(page, 'Rename');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+  await page.keyboard.type('Fruit\n');
+  await expect.poll(() => source(page).evaluate(() => document.hasFocus())).toBe(true);
+  await page.keyboard.type('s');
+  await expect(source(page)).toHaveText('plums');
+});
+
 test('rotating and widening keep the text, the cursor and undo', async ({ page }) => {
   await startNote(page);
   await page.keyboard.type('fern');

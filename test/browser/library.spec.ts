@@ -118,12 +118,12 @@ test('the open note keeps its text, cursor and undo history across the wide layo
     await row(page, name).click();
   await expect(title(page)).toHaveValue('Fourier notes');
   await goBack(page);
-  await expect(page.getByText('Pick a note or a file')).toBeVisible();
+  await expect(page.getByText('Your notes and files open here')).toBeVisible();
 
   await row(page, 'fern').click();
   await chooseAction(page, 'fern', 'Delete');
   await button(page, 'Delete').click();
-  await expect(page.getByText('Pick a note or a file')).toBeVisible();
+  await expect(page.getByText('Your notes and files open here')).toBeVisible();
 });
 
 test('the theme reaches screens and pages, outlasts a restart, and can follow the system', async ({
@@ -168,6 +168,7 @@ test('the fox and the cards move, unless the system asks for less motion', async
     await page.getByRole('button', { name: 'About' }).click();
     await goBack(page);
     await tab(page, 'Library').click();
+    await expect(rows(page).first()).toBeVisible();
   };
 
   expect(await animationsDuring(pin('Fourier notes'))).toBeGreaterThan(0);

@@ -136,6 +136,11 @@ export class DocumentController {
     this.tell('focus');
   };
 
+  readonly restoreKeyboardFocus = (): void => {
+    const { shown, finding, isTitleFocused } = this.store.getState();
+    if (shown && !finding && !isTitleFocused) this.page?.takeKeyboard();
+  };
+
   /** On Android, `KeyboardController.dismiss` closes only the keyboard of a native text input. */
   readonly blur = (): void => this.page?.releaseKeyboard();
 

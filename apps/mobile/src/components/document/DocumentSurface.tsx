@@ -1,15 +1,14 @@
 import { type ReactElement, useEffect, useLayoutEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { DocumentController } from './DocumentController';
 import { FindBar } from './FindBar';
 import { OutlineSheet } from './OutlineSheet';
+import { useOverlayFocus } from './useOverlayFocus';
 import { useLasting } from '../../hooks/useLasting';
 import { useTheme } from '../../hooks/useTheme';
 import type { ItemParams } from '../../navigation/routes';
-import { useOverlayStore } from '../../stores/overlayStore';
 import { useSaveState } from '../../stores/draftStore';
 import { useItem } from '../../stores/libraryStore';
 import { services } from '../../stores/services';
@@ -40,7 +39,6 @@ export function DocumentSurface({
   const failure = useStore(controller.store, (state) => state.failure);
   const finding = useStore(controller.store, (state) => state.finding && state.shown);
   const opening = useStore(controller.store, ({ shown }) => itemId !== undefined && !shown);
-  const hasOverlay = useOverlayStore(({ layers }) => layers.some(({ active }) => active));
   const slow = useLasting(opening, NOTICEABLE_MS);
   const readOnlyItem = useItem(editable ? undefined : itemId);
   const hasUnsavedText = useSaveState(readOnlyItem?.id) === 'error';
@@ -58,10 +56,7 @@ export function DocumentSurface({
     () => services().library.subscribe(({ type }) => type === 'replaced' && openAgain()),
     [],
   );
-
-  useEffect(() => {
-    if (hasOverlay && KeyboardController.isVisible()) controller.blur();
-  }, [controller, hasOverlay]);
+  useOverlayFocus(controller);
 
   const coverStyle = [StyleSheet.absoluteFill, { backgroundColor: colors.page }];
   return (
