@@ -17,7 +17,7 @@ export const textStyles = {
   excerpt: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 19 },
   meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
   badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 17 },
-  mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20, fontVariant: ['no-contextual'] },
+  mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
