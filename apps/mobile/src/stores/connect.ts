@@ -44,7 +44,7 @@ async function openServices(device: DeviceParts): Promise<Services> {
   const index = openSearchIndex(library);
   // The first rows' counts and excerpts, so that cards do not jump.
   await index.ready;
-  return { device, library, drafts: createDrafts(library), index };
+  return { device, library, drafts: createDrafts(library, index.getCachedEncoding), index };
 }
 
 /**
