@@ -2,13 +2,13 @@ import path from 'node:path';
 
 import { type Browser, chromium, type Page } from '@playwright/test';
 
-import { button, goBack, openApp, row, tab } from '../test/support/app';
+import { goBack, openApp, row, tab } from '../test/support/app';
 import { launchOptions } from '../test/support/chromium';
 import { preview } from '../test/support/editor';
 import { serve } from '../test/support/serve';
 
 const IMAGES = path.join(__dirname, '../docs/images');
-const PHONE = { width: 390, height: 800 };
+const PHONE = { width: 390, height: 824 };
 const TABLET = { width: 1280, height: 800 };
 const GAP = 24;
 const SETTLE_MS = 1000;
@@ -30,26 +30,25 @@ async function openNote(page: Page, name: string, mode: string): Promise<void> {
   await preview(page).locator('.katex').first().waitFor();
 }
 
-async function phoneScreens(page: Page): Promise<string[]> {
+async function capturePhoneScreens(page: Page): Promise<string[]> {
   await page.setViewportSize(PHONE);
+  await openApp(page);
+  const emptyLibrary = await capture(page);
+  await openApp(page, '?samples');
   const library = await capture(page);
-  await openNote(page, 'Fourier notes', 'Split');
-  const markdown = await capture(page);
-  await goBack(page);
-
   await page.emulateMedia({ colorScheme: 'dark' });
-  await openNote(page, 'Analysis II, sheet 4', 'Preview');
-  const latex = await capture(page);
+  await openNote(page, 'Fourier notes', 'Split');
+  const editor = await capture(page);
   await goBack(page);
   await tab(page, 'Search').click();
-  await page.getByLabel('Search files').fill('wave');
+  await page.getByLabel('Search files').fill('light');
   await page.getByText('Content matches').waitFor();
-  return [library, markdown, latex, await capture(page)];
+  return [emptyLibrary, library, editor, await capture(page)];
 }
 
-async function tabletScreens(page: Page): Promise<string[]> {
+async function captureTabletScreens(page: Page): Promise<string[]> {
   await page.setViewportSize(TABLET);
-  await button(page, 'Add').waitFor();
+  await openApp(page, '?samples');
   await openNote(page, 'Analysis II, sheet 4', 'Split');
   return [await capture(page)];
 }
@@ -66,16 +65,17 @@ async function saveSideBySide(browser: Browser, file: string, screens: string[])
 /** Takes the README's pictures from the dev build with its samples. */
 async function takeScreenshots(): Promise<void> {
   const server = await serve();
-  const browser = await chromium.launch(launchOptions);
+  // deviceScaleFactor alone does not reach a sandboxed iframe, whose text would be blurred.
+  const args = [...launchOptions.args, `--force-device-scale-factor=${PIXEL_RATIO}`];
+  const browser = await chromium.launch({ ...launchOptions, args });
   try {
-    for (const [name, screensOf] of Object.entries({
-      phone: phoneScreens,
-      tablet: tabletScreens,
+    for (const [name, captureScreens] of Object.entries({
+      phone: capturePhoneScreens,
+      tablet: captureTabletScreens,
     })) {
       const page = await browser.newPage({ baseURL: server.url, deviceScaleFactor: PIXEL_RATIO });
       await page.clock.setSystemTime(CLOCK_TIME);
-      await openApp(page, '?samples');
-      await saveSideBySide(browser, `${name}.png`, await screensOf(page));
+      await saveSideBySide(browser, `${name}.png`, await captureScreens(page));
     }
   } finally {
     await browser.close();
