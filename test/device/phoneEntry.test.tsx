@@ -22,6 +22,12 @@ const Root = register.mock.calls.find(([name]) => name === 'main')[1]();
 
 const isOnDisk = (text) => [...disk.files.values()].some(({ bytes }) => String(bytes) === text);
 
+/** React Native accepts strings only inside `<Text>`, but the test renderer accepts them anywhere. */
+const findBareStrings = () =>
+  screen.root
+    .findAll(({ type }) => type !== 'Text')
+    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+
 async function openPdf() {
   await press(/^Report \[final]\.pdf, /);
   const layout = { width: 390, height: 700 };
@@ -34,6 +40,7 @@ test('the phone entry writes, imports, reads, hands over, backs up and restores'
 
   await press('Create your first note');
   await (await findDocumentPage()).type(TEXT);
+  expect(findBareStrings()).toEqual([]);
   expect(isOnDisk(TEXT)).toBe(false);
   await moveApp('background');
   expect(isOnDisk(TEXT)).toBe(true);

@@ -31,7 +31,6 @@ export function WebPage({ ref, html, title, onFrame, onGone }: WebPageProps): Re
 
   return (
     <>
-      {' '}
       <WebView
         ref={view}
         source={source}
