@@ -1,4 +1,3 @@
-import './src/device/textDecoder';
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';

@@ -1,5 +1,6 @@
 import { openLibrary } from '@foxleaf/core/library/openLibrary';
 import type { DeviceParts } from '@foxleaf/mobile/src/device/parts';
+import { detectEncoding } from '@foxleaf/mobile/src/stores/encodingStore';
 
 import { fillLibrary, type Sample } from './fillLibrary';
 import { textPdf } from './textPdf';
@@ -23,7 +24,7 @@ const SAMPLES: Record<string, Omit<Sample, 'content'>> = {
 
 /** Leaves a library that already has items as it is. */
 export async function addSamples(device: DeviceParts): Promise<void> {
-  const library = await openLibrary(device);
+  const library = await openLibrary({ ...device, detectEncoding });
   if (library.items().length > 0) return library.flush();
   const samples = Object.entries(SAMPLES).map(async ([source, sample]) => {
     const text = await (await fetch(`/samples/${source}`)).text();

@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { decodeText } from '@foxleaf/core/text/decode';
 import { toStoredText } from '@foxleaf/core/text/lineEnds';
 
+import { decodeFile } from '../../packages/pages/src/parts/encoding';
 import { goBack, importFiles, openApp, row } from '../support/app';
 import { expect, test } from '../support/browser';
 import { corpusFacts, corpusPath } from '../support/corpus';
@@ -16,7 +16,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 const readBytes = (file) => fs.readFileSync(corpusPath(file));
 
 function openPreview(page, format, file) {
-  const { text } = toStoredText(decodeText(readBytes(file)));
+  const { text } = toStoredText(decodeFile(readBytes(file)));
   const options = { format, language: 'plain', mode: 'preview', editable: false };
   return openDocumentPage(page, text, options);
 }

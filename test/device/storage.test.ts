@@ -38,13 +38,13 @@ test('a save on a full disk says so, and keeps the old text', async () => {
 });
 
 test.each([
-  ['Windows-1252', Buffer.of(0x74, 0x68, 0xe9), 'thé'],
-  ['UTF-16', Buffer.from('\ufeffTür 🦊', 'utf16le'), 'Tür 🦊'],
-  ['Shift JIS', Buffer.from('82b182f182c982bf82cd814190a28a458142', 'hex'), 'こんにちは、世界。'],
-])("%s text is read with the phone's TextDecoder", async (_, bytes, text) => {
+  ['windows-1252', Buffer.of(0x74, 0x68, 0xe9), 'thé'],
+  ['utf-16le', Buffer.from('\ufeffTür 🦊', 'utf16le'), 'Tür 🦊'],
+  ['shift_jis', Buffer.from('82b182f182c982bf82cd814190a28a458142', 'hex'), 'こんにちは、世界。'],
+])("%s is decoded although Expo's TextDecoder is UTF-8 only", async (encoding, bytes, text) => {
   const library = await launch(storage);
   const { id } = await addFile(library, 'old.txt', bytes);
-  expect(await textOf(library, id)).toBe(text);
+  expect((await library.readText(id, undefined, encoding)).text).toBe(text);
   await library.flush();
 });
 

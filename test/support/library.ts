@@ -5,6 +5,7 @@ import { openLibrary } from '@foxleaf/core/library/openLibrary';
 import { DEFAULT_SETTINGS } from '@foxleaf/core/settings/settings';
 
 import { MemoryStorage } from './memoryStorage';
+import { detectEncoding } from '../../packages/pages/src/parts/encoding';
 
 export const PLATFORMS = [
   ['Android', 'rename'],
@@ -12,7 +13,11 @@ export const PLATFORMS = [
 ];
 
 export const launch = (storage = new MemoryStorage()) =>
-  openLibrary({ storage, newId: randomUUID });
+  openLibrary({
+    storage,
+    newId: randomUUID,
+    detectEncoding: async (bytes) => detectEncoding(bytes),
+  });
 
 /** Kills the app, with no chance to flush, and starts it again. */
 export const relaunch = (library) => launch(library.storage.restart());

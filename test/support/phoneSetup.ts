@@ -4,7 +4,7 @@ import { UIManager } from 'react-native';
 // Hermes has no Buffer. On seeing one, @exodus/bytes would take Expo's TextDecoder for Node's.
 const nodeBuffer = Buffer;
 globalThis.Buffer = undefined;
-jest.requireActual('../../apps/mobile/src/device/textDecoder');
+jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = nodeBuffer;
 
 jest.mock('react-native-worklets', () => ({

@@ -35,7 +35,6 @@ export function barredPages(storage) {
       pages = storage.textAt(item.storagePath).split('|');
       return 'opened';
     },
-    encodingOf: async () => 'utf-8',
     nextPages: async () => pages.splice(0, 2),
   };
 }

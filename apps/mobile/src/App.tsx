@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost } from './components/dialogs/DialogHost';
+import { EncodingDetector } from './components/EncodingDetector';
 import { OverlayHost } from './components/overlay/OverlayHost';
 import { SystemBars } from './components/SystemBars';
 import { TextExtractor } from './components/TextExtractor';
@@ -53,6 +54,7 @@ export function App({ device }: { readonly device: DeviceParts }): ReactElement 
               <DialogHost />
               <ToastHost />
               <TextExtractor />
+              <EncodingDetector />
             </ErrorBoundary>
           )}
         </KeyboardProvider>

@@ -1,9 +1,9 @@
 import { LIMITS } from '@foxleaf/core/limits';
 import { createDrafts } from '@foxleaf/core/saving/createDrafts';
-import * as decode from '@foxleaf/core/text/decode';
 
+import * as encodingPart from '../../../packages/pages/src/parts/encoding';
 import { addFile, save } from '../../support/library';
-import { launchSearch, restartSearch } from '../../support/search';
+import { foundIn, launchSearch, restartSearch } from '../../support/search';
 
 jest.useFakeTimers();
 
@@ -24,7 +24,7 @@ async function openText({ library, index, id }) {
 }
 
 test('an indexed import opens without running the encoding detector', async () => {
-  const detectEncoding = jest.spyOn(decode, 'encodingOf');
+  const detectEncoding = jest.spyOn(encodingPart, 'detectEncoding');
   const app = await importAndRestart(Buffer.from(TEXT, 'latin1'));
   expect(detectEncoding).toHaveBeenCalledTimes(1);
   expect(await openText(app)).toBe(TEXT);
@@ -41,4 +41,27 @@ test('no encoding is cached for a file of which only the start is indexed', asyn
   const { index, id } = await importAndRestart('word\n'.repeat(LIMITS.indexedBytes / 4));
   expect(index.summary(id).coverage).toBe('start');
   expect(index.getCachedEncoding(id)).toBeUndefined();
+});
+
+test('an import whose detection failed is indexed after the next launch', async () => {
+  const detectEncoding = jest.spyOn(encodingPart, 'detectEncoding').mockImplementation(() => {
+    throw new Error('The WebView was killed');
+  });
+  const app = await launchSearch();
+  await addFile(app.library, 'letter.txt', TEXT);
+  expect(await foundIn(app.index, 'creme')).toEqual([]);
+  detectEncoding.mockRestore();
+  const { index } = await restartSearch(app);
+  expect(await foundIn(index, 'creme')).toEqual(['letter']);
+});
+
+test('a save during detection is indexed as UTF-8', async () => {
+  const { library, index } = await launchSearch();
+  jest.spyOn(encodingPart, 'detectEncoding').mockImplementationOnce(async () => {
+    await save(library, library.items()[0].id, 'Un thé');
+    return 'koi8-r';
+  });
+  await addFile(library, 'letter.txt', 'Rain fell');
+  await index.search('rain');
+  expect(await foundIn(index, 'thé')).toEqual(['letter']);
 });

@@ -24,6 +24,7 @@ class PageDouble {
       },
       snapshot: () => ({ text: this.text, revision: this.revision }),
       settle: () => ({ revision: this.revision }),
+      detectEncoding: () => 'utf-8',
       ...answers,
     };
     const answer =

@@ -1,23 +1,21 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { PageSource } from '@foxleaf/core/search/readers';
 import type { Channel } from '@foxleaf/pages/protocol/channel';
 import type { ExtractionHost, ExtractionPage } from '@foxleaf/pages/protocol/extraction';
 
-import { Inert } from './Inert';
-import { PageHost } from './page/PageHost';
+import { HiddenPage } from './page/HiddenPage';
 import { useIndexStore } from '../stores/indexStore';
 import { services } from '../stores/services';
 
 /** A hidden page that does search's slow reading. It exists only while a file waits. */
 export function TextExtractor(): ReactElement | null {
   const hasWork = useIndexStore(({ waiting }) => waiting > 0);
-  return hasWork ? <HiddenPage /> : null;
+  return hasWork ? <ExtractionWorker /> : null;
 }
 
-function HiddenPage(): ReactElement {
+function ExtractionWorker(): ReactElement {
   const [page, setPage] = useState<Channel<ExtractionPage> | null>(null);
   const [life, setLife] = useState(0);
   const openPath = useRef('');
@@ -32,10 +30,6 @@ function HiddenPage(): ReactElement {
         return page.ask('open', reader, item.sizeBytes);
       },
       nextPages: () => page.ask('nextPages'),
-      encodingOf(item, size) {
-        openPath.current = item.storagePath;
-        return page.ask('encodingOf', size);
-      },
     };
     const extractAll = async (): Promise<void> => {
       let sound = true;
@@ -53,28 +47,12 @@ function HiddenPage(): ReactElement {
   };
 
   return (
-    <Inert when style={styles.hidden}>
-      <PageHost<ExtractionHost, ExtractionPage>
-        key={life}
-        name="extraction"
-        title="Text extraction"
-        host={host}
-        onReady={setPage}
-        onGone={() => setPage(null)}
-      />
-    </Inert>
+    <HiddenPage
+      key={life}
+      title="Text extraction"
+      host={host}
+      onReady={setPage}
+      onGone={() => setPage(null)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // It keeps a size and stays on screen, because a system may suspend a WebView that does not.
-  hidden: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    width: 1,
-    height: 1,
-    opacity: 0,
-    overflow: 'hidden',
-  },
-});

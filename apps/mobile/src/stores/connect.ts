@@ -8,6 +8,7 @@ import { openSearchIndex } from '@foxleaf/core/search/openSearchIndex';
 import { connectBackupStore } from './backupStore';
 import { dismissDialog } from './dialogStore';
 import { connectDraftStore } from './draftStore';
+import { detectEncoding, unmountEncodingPage } from './encodingStore';
 import { connectImportStore } from './importStore';
 import { connectIndexStore } from './indexStore';
 import { connectLibraryStore } from './libraryStore';
@@ -40,7 +41,11 @@ function saveOnBackgrounding(): Unsubscribe {
 }
 
 async function openServices(device: DeviceParts): Promise<Services> {
-  const library = await openLibrary({ storage: device.storage, newId: device.newId });
+  const library = await openLibrary({
+    storage: device.storage,
+    newId: device.newId,
+    detectEncoding,
+  });
   const index = openSearchIndex(library);
   // The first rows' counts and excerpts, so that cards do not jump.
   await index.ready;
@@ -72,6 +77,7 @@ export async function connect(device: DeviceParts): Promise<Unsubscribe> {
     connectRestoreStore(),
     saveOnBackgrounding(),
     reportFailedSaves(),
+    unmountEncodingPage,
     dismissDialog,
     dismissToast,
   ];

@@ -36,7 +36,7 @@ export function isReminderDue({ changedAt }: History, today: number): boolean {
 /** With no readable history, the library counts as never backed up. */
 async function readHistory(library: Library): Promise<History> {
   try {
-    const json = decodeText(await library.storage.read(PATH), { encoding: 'utf-8' });
+    const json = decodeText(await library.storage.read(PATH), 'utf-8');
     return historySchema.parse(JSON.parse(json));
   } catch {
     const oldest = library.items().reduce((time, item) => Math.min(time, item.createdAt), Infinity);

@@ -41,7 +41,7 @@ export function writeManifest(manifest: Manifest): Uint8Array {
 
 function jsonOf(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(decodeText(bytes, { encoding: 'utf-8' }));
+    return JSON.parse(decodeText(bytes, 'utf-8'));
   } catch {
     throw problems.notABackup();
   }

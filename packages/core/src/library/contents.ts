@@ -10,7 +10,7 @@ import type { ListWriter } from './listWriter';
 import type { Shelf } from './shelf';
 import type { Snapshots } from './snapshots';
 import { explainFailedWrite, sizeOf, writeAtomically } from '../storage/writing';
-import { decodeText, encodingOf } from '../text/decode';
+import { decodeText, type EncodingDetector } from '../text/decode';
 import { sizeLabel } from '../text/labels';
 import { toFileText, toStoredText } from '../text/lineEnds';
 
@@ -21,6 +21,7 @@ export function contentCalls(
   shelf: Shelf,
   writer: ListWriter,
   snapshots: Snapshots,
+  detectEncoding: EncodingDetector,
 ): Pick<Library, 'readText' | 'saveText' | 'delete'> {
   const { storage, events } = shelf;
 
@@ -35,7 +36,11 @@ export function contentCalls(
     return shelf.fileTurns.run(item.storagePath, () => task(stillHere(item)));
   }
 
-  async function readText(id: string, maxBytes?: number, known?: string): Promise<DecodedText> {
+  async function readText(
+    id: string,
+    maxBytes?: number,
+    knownEncoding?: string,
+  ): Promise<DecodedText> {
     const [item, bytes] = await inTurn(id, async (item) => {
       if (Math.min(item.sizeBytes, maxBytes ?? Infinity) > LIMITS.editableBytes) {
         throw new Refusal(
@@ -46,8 +51,9 @@ export function contentCalls(
         maxBytes === undefined ? undefined : { start: 0, length: maxBytes + LONGEST_CHARACTER };
       return [item, await storage.read(item.storagePath, range)] as const;
     });
-    const encoding = known ?? (item.kind === 'imported' ? encodingOf(bytes) : 'utf-8');
-    return { ...toStoredText(decodeText(bytes, { maxBytes, encoding })), encoding };
+    const encoding =
+      knownEncoding ?? (item.kind === 'imported' ? await detectEncoding(bytes) : 'utf-8');
+    return { ...toStoredText(decodeText(bytes, encoding, maxBytes)), encoding };
   }
 
   async function save(before: Item, content: StoredText): Promise<void> {

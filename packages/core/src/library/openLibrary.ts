@@ -14,6 +14,7 @@ import { titleOf } from '../items/title';
 import { settingsSchema } from '../settings/settingsSchema';
 import type { Storage } from '../storage/storage';
 import { explainFailedWrite } from '../storage/writing';
+import type { EncodingDetector } from '../text/decode';
 
 const TIDY_AFTER_MS = 2000;
 
@@ -21,10 +22,16 @@ interface LibraryParts {
   readonly storage: Storage;
   /** Letters, digits and hyphens, never the same twice. */
   readonly newId: () => string;
+  /** Called for imports only. Notes are UTF-8. */
+  readonly detectEncoding: EncodingDetector;
 }
 
 /** Rejects, having written nothing, when the library cannot be read or has a newer format. */
-export async function openLibrary({ storage, newId }: LibraryParts): Promise<Library> {
+export async function openLibrary({
+  storage,
+  newId,
+  detectEncoding,
+}: LibraryParts): Promise<Library> {
   const { shelf, marks, isBehind } = await launch(storage, newId);
   const writer = new ListWriter(shelf);
   const snapshots = new Snapshots(shelf);
@@ -49,7 +56,7 @@ export async function openLibrary({ storage, newId }: LibraryParts): Promise<Lib
     snapshot: () => snapshots.take(),
     flush: () => writer.flush().then(tidyOnce),
     ...addingCalls(shelf, writer),
-    ...contentCalls(shelf, writer, snapshots),
+    ...contentCalls(shelf, writer, snapshots, detectEncoding),
     ...restoringCalls(shelf, writer, snapshots),
 
     nameProblem: (id, name) => new Batch(shelf.list).nameProblem(id, name),

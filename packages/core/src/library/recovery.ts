@@ -13,7 +13,7 @@ const ITEM_FILE = /^[\w-]+(?:\.\d+)?\.([a-z\d.]+)$/;
 
 export async function readCopy(files: FileStore, generation: number): Promise<string | null> {
   const path = pathIn(generation, COPY_NAME);
-  return (await files.stat(path)) && decodeText(await files.read(path), { encoding: 'utf-8' });
+  return (await files.stat(path)) && decodeText(await files.read(path), 'utf-8');
 }
 
 /**

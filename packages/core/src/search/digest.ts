@@ -16,8 +16,6 @@ export interface Digest {
   readonly content: Uint8Array | null;
 }
 
-/** Finding a longer import's encoding would hold the thread, so the hidden page does that. */
-const DETECTED_AT_ONCE = 128 * 1024;
 const COUNTED_AT_ONCE = 16 * 1024;
 
 /** Markup stays within a line, so stretches end at one. Only a huge line is cut at a space. */
@@ -79,8 +77,6 @@ export async function digest(
 
   if (!readerFor(item)) {
     if (!item.isTextual) return byName();
-    const isLong = item.kind === 'imported' && item.sizeBytes > DETECTED_AT_ONCE;
-    if (isLong && coverage === 'waiting') return byName({ coverage, attempts });
     // With no stamp, the next launch tries again.
     return digestText(library, item, { ...bare, encoding }, pace).catch(() =>
       byName({ coverage: 'unreadable', stamp: '' }),

@@ -6,33 +6,28 @@ import type { SearchIndexEntry } from './entry';
 import { extractedPath } from './extractedText';
 import { createIndexPacer } from './pacer';
 import { PAGE_BREAK, type PageSource, readerFor } from './readers';
-import type { ReaderName } from '../items/fileTypes';
+import { awaitWithTimeout } from '../async/timeout';
 import type { Item } from '../items/item';
 import { LIMITS } from '../limits';
 import { joinBytes } from '../zip/chunks';
 
 const MOST_ATTEMPTS = 3;
 /** For one step, so that a long book that makes progress is never cut off. */
-const STALL_MS = 45_000;
+const STEP_TIMEOUT_MS = 45_000;
 
-type Outcome = Pick<SearchIndexEntry, 'coverage' | 'encoding'> & { readonly text?: Uint8Array };
+type Outcome = Pick<SearchIndexEntry, 'coverage'> & { readonly text?: Uint8Array };
 
-function unlessStalled<Result>(step: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Extraction stalled')), STALL_MS);
-    step.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
-}
-
-async function readPages(source: PageSource, item: Item, reader: ReaderName): Promise<Outcome> {
-  const opening = await unlessStalled(source.open(item, reader));
+async function readPages(source: PageSource, item: Item): Promise<Outcome> {
+  const reader = readerFor(item);
+  if (!reader) return { coverage: 'binary' };
+  const opening = await awaitWithTimeout(source.open(item, reader), STEP_TIMEOUT_MS);
   if (opening !== 'opened') return { coverage: opening };
 
   const batches: Uint8Array[] = [];
   let blank = true;
   let size = 0;
   while (size <= LIMITS.indexedBytes) {
-    const pages = await unlessStalled(source.nextPages());
+    const pages = await awaitWithTimeout(source.nextPages(), STEP_TIMEOUT_MS);
     if (pages.length === 0) break;
     const text = pages.map((page) => page.replaceAll(PAGE_BREAK, ' ') + PAGE_BREAK).join('');
     const bytes = utf8fromStringLoose(text);
@@ -45,13 +40,6 @@ async function readPages(source: PageSource, item: Item, reader: ReaderName): Pr
     coverage: size > LIMITS.indexedBytes ? 'start' : 'whole',
     text: joinBytes(batches).slice(0, LIMITS.indexedBytes),
   };
-}
-
-async function read(source: PageSource, item: Item): Promise<Outcome> {
-  const reader = readerFor(item);
-  if (reader) return readPages(source, item, reader);
-  const size = Math.min(item.sizeBytes, LIMITS.indexedBytes);
-  return { coverage: 'whole', encoding: await unlessStalled(source.encodingOf(item, size)) };
 }
 
 /** Small files first, and a file that has failed after all the others. */
@@ -75,7 +63,7 @@ async function attempt(catalogue: Catalogue, source: PageSource, item: Item, att
   if (attempts <= MOST_ATTEMPTS) {
     // The attempt is on disk before it starts, because a file may take the whole app down.
     if (!(await record(catalogue, item, { attempts }))) return 'full';
-    outcome = await read(source, item).catch(() => null);
+    outcome = await readPages(source, item).catch(() => null);
     if (!outcome) return 'broken';
   }
   const { text, ...facts } = outcome;

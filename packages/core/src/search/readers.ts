@@ -22,6 +22,4 @@ export interface PageSource {
   open(item: Item, reader: ReaderName): Promise<Opening>;
   /** The text of the next few pages. Empty after the last. */
   nextPages(): Promise<string[]>;
-  /** Of a text file, judged by its first `size` bytes. */
-  encodingOf(item: Item, size: number): Promise<string>;
 }

@@ -58,9 +58,9 @@ export function createExtractionPage(app: Channel<ExtractionHost>): ExtractionPa
       return Promise.race([abandoned, open(reader, size)]);
     },
     nextPages: () => Promise.race([abandoned, nextPages()]),
-    async encodingOf(size) {
-      const { encodingOf } = await loadPart<typeof Encoding>('encoding');
-      return encodingOf(await readBytes(app, 0, size));
+    async detectEncoding(byteCount) {
+      const { detectEncoding } = await loadPart<typeof Encoding>('encoding');
+      return detectEncoding(await readBytes(app, 0, byteCount));
     },
   };
 }

@@ -18,8 +18,8 @@ function outputText(output: Output): string {
 
 /** The cells and what they printed, without the JSON around them or the pictures among them. */
 export const readNotebook: Reader = async (file) => {
-  const { decodeText } = await loadPart<typeof Encoding>('encoding');
-  const notebook = parseNotebook(decodeText(await file.read(0, file.size)));
+  const { decodeFile } = await loadPart<typeof Encoding>('encoding');
+  const notebook = parseNotebook(decodeFile(await file.read(0, file.size)));
   if (!notebook) return 'unreadable';
   return pagesOf(notebook.cells, ({ source, outputs }) =>
     [source.replace(PASTED_PICTURE, ''), ...outputs.map(outputText)].join('\n'),

@@ -9,8 +9,8 @@ export interface ExtractionPage {
   open(reader: ReaderName, size: number): Promise<Opening>;
   /** The text of the next few pages. Empty after the last. */
   nextPages(): Promise<string[]>;
-  /** Of a text file, judged by its first `size` bytes. */
-  encodingOf(size: number): Promise<string>;
+  /** Reads `byteCount` bytes through `readRange`. */
+  detectEncoding(byteCount: number): Promise<string>;
 }
 
 /** What that page asks of the app. */

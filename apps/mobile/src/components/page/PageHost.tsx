@@ -25,7 +25,7 @@ interface Props<Host, Page extends Methods<Page>> {
   readonly host: Host;
   onReady(channel: PageChannel<Page>): void;
   /** The system killed the page. A new one is on its way, and calls `onReady` again. */
-  onGone(): void;
+  onGone?(): void;
 }
 
 /** Runs a built page in the device's WebView, and connects to it. */
@@ -64,7 +64,7 @@ export function PageHost<Host extends Methods<Host>, Page extends Methods<Page>>
   const replace = (): void => {
     channel.current?.close();
     setLife((current) => current + 1);
-    onGone();
+    onGone?.();
   };
 
   if (!html) return null;
