@@ -31,3 +31,8 @@ test('an import does not open with a guessed encoding when detection keeps faili
   await openLatin1Import(() => Promise.reject(new Error('The WebView was killed')));
   expect(await screen.findByText("Can't open this file")).toBeOnTheScreen();
 });
+
+test('a short file in a code page says that its encoding is a guess', async () => {
+  await openLatin1Import(() => 'windows-1252');
+  expect(await screen.findByText(/its encoding is a guess/)).toBeOnTheScreen();
+});

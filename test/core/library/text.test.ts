@@ -62,3 +62,14 @@ test('a text past the limit is refused unread, but its start can be read', async
   expect(library.storage.count('read')).toBe(0);
   expect((await library.readText(id, 3)).text).toBe('aaa');
 });
+
+test.each([
+  ['short Latin-1', Buffer.from('thé', 'latin1'), true],
+  ['long Latin-1', Buffer.from('Un thé, un café. '.repeat(100), 'latin1'), false],
+  ['short UTF-8', Buffer.from('thé'), false],
+  ['short ASCII', Buffer.from('tea'), false],
+])('isEncodingUncertain for %s', async (_name, bytes, expected) => {
+  const library = await launch();
+  const { id } = await addFile(library, 'menu.txt', bytes);
+  expect((await library.readText(id)).isEncodingUncertain).toBe(expected);
+});

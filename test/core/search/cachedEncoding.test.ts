@@ -37,10 +37,18 @@ test('a save that is not indexed yet invalidates the cached encoding', async () 
   expect(await openText(app)).toBe(TEXT);
 });
 
-test('no encoding is cached for a file of which only the start is indexed', async () => {
-  const { index, id } = await importAndRestart('word\n'.repeat(LIMITS.indexedBytes / 4));
-  expect(index.summary(id).coverage).toBe('start');
-  expect(index.getCachedEncoding(id)).toBeUndefined();
+test('the cached encoding accounts for bytes after the indexed part', async () => {
+  const app = await importAndRestart(`${'word\n'.repeat(LIMITS.indexedBytes / 4)}${TEXT}`);
+  expect(app.index.summary(app.id)).toMatchObject({ coverage: 'start', encoding: 'utf-8' });
+  expect((await openText(app)).slice(-TEXT.length)).toBe(TEXT);
+});
+
+test('opening an import while it is indexed runs the detector once', async () => {
+  const detectEncoding = jest.spyOn(encodingPart, 'detectEncoding');
+  const app = await launchSearch();
+  const { id } = await addFile(app.library, 'letter.txt', TEXT);
+  await Promise.all([app.index.search('creme'), openText({ ...app, id })]);
+  expect(detectEncoding).toHaveBeenCalledTimes(1);
 });
 
 test('an import whose detection failed is indexed after the next launch', async () => {

@@ -1,20 +1,16 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
-import type { Item } from '../items/item';
-import { LIMITS } from '../limits';
-import { Refusal } from '../refusal';
 import { gone } from './itemList';
 import { markChange } from './journal';
-import type { DecodedText, Library, StoredText } from './library';
+import type { Library, StoredText } from './library';
 import type { ListWriter } from './listWriter';
+import { createTextReader } from './reading';
 import type { Shelf } from './shelf';
 import type { Snapshots } from './snapshots';
+import type { Item } from '../items/item';
 import { explainFailedWrite, sizeOf, writeAtomically } from '../storage/writing';
-import { decodeText, type EncodingDetector } from '../text/decode';
-import { sizeLabel } from '../text/labels';
-import { toFileText, toStoredText } from '../text/lineEnds';
-
-const LONGEST_CHARACTER = 4;
+import type { EncodingDetector } from '../text/decode';
+import { toFileText } from '../text/lineEnds';
 
 /** The calls for which the file is the truth, and the list follows. */
 export function contentCalls(
@@ -31,29 +27,9 @@ export function contentCalls(
     return latest;
   }
 
-  async function inTurn<Result>(id: string, task: (item: Item) => Promise<Result>) {
+  async function runOnFile<Result>(id: string, task: (item: Item) => Promise<Result>) {
     const item = shelf.list.get(id);
     return shelf.fileTurns.run(item.storagePath, () => task(stillHere(item)));
-  }
-
-  async function readText(
-    id: string,
-    maxBytes?: number,
-    knownEncoding?: string,
-  ): Promise<DecodedText> {
-    const [item, bytes] = await inTurn(id, async (item) => {
-      if (Math.min(item.sizeBytes, maxBytes ?? Infinity) > LIMITS.editableBytes) {
-        throw new Refusal(
-          `Text files over ${sizeLabel(LIMITS.editableBytes)} cannot be opened here`,
-        );
-      }
-      const range =
-        maxBytes === undefined ? undefined : { start: 0, length: maxBytes + LONGEST_CHARACTER };
-      return [item, await storage.read(item.storagePath, range)] as const;
-    });
-    const encoding =
-      knownEncoding ?? (item.kind === 'imported' ? await detectEncoding(bytes) : 'utf-8');
-    return { ...toStoredText(decodeText(bytes, encoding, maxBytes)), encoding };
   }
 
   async function save(before: Item, content: StoredText): Promise<void> {
@@ -87,8 +63,8 @@ export function contentCalls(
   }
 
   return {
-    readText,
-    saveText: (id, content) => inTurn(id, (item) => save(item, content)),
-    delete: (id) => inTurn(id, remove).then(() => writer.flush()),
+    readText: createTextReader(storage, runOnFile, detectEncoding),
+    saveText: (id, content) => runOnFile(id, (item) => save(item, content)),
+    delete: (id) => runOnFile(id, remove).then(() => writer.flush()),
   };
 }

@@ -13,6 +13,8 @@ export interface StoredText {
 export interface DecodedText extends StoredText {
   /** Handed to a later read of the same content, it spares detecting it again. */
   readonly encoding: string;
+  /** The file is in a legacy code page, and too short to tell reliably which one. */
+  readonly isEncodingUncertain: boolean;
 }
 
 /** A finished copy in scratch space, about to become an imported item. */
@@ -81,7 +83,7 @@ export interface Library {
   delete(id: string): Promise<void>;
   changeSettings(change: Partial<Settings>): Promise<void>;
 
-  /** With `maxBytes`, only the start of the file is read. */
+  /** With `maxBytes`, only the start of the file is decoded. */
   readText(id: string, maxBytes?: number, encoding?: string): Promise<DecodedText>;
   saveText(id: string, content: StoredText): Promise<void>;
   rememberPosition(id: string, position: number): void;

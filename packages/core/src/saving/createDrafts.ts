@@ -5,10 +5,9 @@ import { KeyedSerial } from '../async/keyedSerial';
 import { isUntitled } from '../items/names';
 import type { Library } from '../library/library';
 
-interface Entry {
+interface Entry extends Pick<Draft, 'lineEnd' | 'isEncodingUncertain'> {
   readonly id: string;
   readonly autosave: Autosave;
-  readonly lineEnd: Draft['lineEnd'];
   editors: number;
 }
 
@@ -47,14 +46,18 @@ export function createDrafts(
 
   async function load(id: string): Promise<Entry> {
     const path = library.item(id)?.storagePath;
-    const { text, lineEnd } = await library.readText(id, undefined, getCachedEncoding?.(id));
+    const { text, lineEnd, isEncodingUncertain } = await library.readText(
+      id,
+      undefined,
+      getCachedEncoding?.(id),
+    );
     if (library.item(id)?.storagePath !== path) return load(id);
     const write = (text: string) => library.saveText(id, { text, lineEnd });
     const autosave = new Autosave(text, write, () => {
       publish();
       releaseIfDone(entry);
     });
-    const entry: Entry = { id, autosave, lineEnd, editors: 1 };
+    const entry: Entry = { id, autosave, lineEnd, isEncodingUncertain, editors: 1 };
     entries.set(id, entry);
     publish();
     return entry;
@@ -76,6 +79,7 @@ export function createDrafts(
 
     const draft: Draft = {
       lineEnd: entry.lineEnd,
+      isEncodingUncertain: entry.isEncodingUncertain,
       restart() {
         revision = 0;
         autosave.closeGap(draft);

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../async/emitter';
-import type { StoredText } from '../library/library';
+import type { DecodedText } from '../library/library';
 
 export type SaveState = 'idle' | 'dirty' | 'saving' | 'saved' | 'error';
 
@@ -14,7 +14,8 @@ export interface TextChange {
 /** The true text of an item that is open in the editor. */
 export interface Draft {
   /** What each LF in the text is saved as. */
-  readonly lineEnd: StoredText['lineEnd'];
+  readonly lineEnd: DecodedText['lineEnd'];
+  readonly isEncodingUncertain: DecodedText['isEncodingUncertain'];
   /** Returns the text to give a page, whose changes then count from 1. */
   restart(): string;
   /** False after a gap or a length mismatch. Nothing more is saved until `resync`. */

@@ -4,7 +4,7 @@ import type { Item } from '../items/item';
 import type { KeyValueStore } from '../storage/storage';
 
 /** Raise it when folding, counting or the stored form changes: the index then rebuilds itself. */
-const VERSION = 2;
+const VERSION = 3;
 const TOP_ROWS = 100;
 const PARTS = 64;
 const TOP = PARTS;

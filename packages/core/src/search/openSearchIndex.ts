@@ -24,7 +24,7 @@ export function openSearchIndex(library: Library, memoryBytes = MEMORY_BYTES): S
       const item = library.item(id);
       const entry = catalogue.entries.get(id);
       const isCurrent = item !== undefined && entry?.stamp === stampOf(item);
-      return isCurrent && entry.coverage === 'whole' ? entry.encoding : undefined;
+      return isCurrent ? entry.encoding : undefined;
     },
     subscribe: catalogue.changes.subscribe,
 

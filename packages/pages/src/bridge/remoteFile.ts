@@ -10,6 +10,8 @@ export interface RemoteFile {
 
 /** The app encodes each range in one go, on the thread that also takes the user's touches. */
 const RANGE_BYTES = 128 * 1024;
+/** Hides the bridge's round-trip latency without flooding the app's event queue. */
+const CONCURRENT_REQUESTS = 8;
 
 export async function readBytes(
   app: Channel<FileSupplier>,
@@ -17,9 +19,14 @@ export async function readBytes(
   to: number,
 ): Promise<Uint8Array> {
   const bytes = new Uint8Array(to - from);
-  for (let start = from; start < to; start += RANGE_BYTES) {
-    const range = { start, length: Math.min(RANGE_BYTES, to - start) };
-    bytes.set(fromBase64(await app.ask('readRange', range)), start - from);
+  let nextStart = from;
+  async function readRemainingRanges(): Promise<void> {
+    while (nextStart < to) {
+      const range = { start: nextStart, length: Math.min(RANGE_BYTES, to - nextStart) };
+      nextStart += range.length;
+      bytes.set(fromBase64(await app.ask('readRange', range)), range.start - from);
+    }
   }
+  await Promise.all(Array.from({ length: CONCURRENT_REQUESTS }, readRemainingRanges));
   return bytes;
 }

@@ -19,11 +19,14 @@ import { isTooLongToPreview, modeAfter, openingMode, previewOf, tellLimit } from
 import { follow, linkedPicture, linkedText } from '../../actions/linkedItems';
 import { createDocumentStore, UNOPENED } from '../../stores/documentStore';
 import { services } from '../../stores/services';
-import { attempt } from '../../stores/toastStore';
+import { attempt, toast } from '../../stores/toastStore';
 import type { PageChannel } from '../page/PageHost';
 
 /** How long Back waits for a busy page to hand over its last edits. */
 const LONGEST_SETTLE_MS = 3000;
+
+const UNCERTAIN_ENCODING_MESSAGE =
+  "This short file isn't UTF-8, so its encoding is a guess. Check its accents.";
 
 type Page = PageChannel<DocumentPage>;
 
@@ -165,6 +168,7 @@ export class DocumentController {
       const failure = reasonFor(error, "It couldn't be read just now. Nothing was changed.");
       return this.store.setState({ failure });
     }
+    if (this.session.draft?.isEncodingUncertain) toast(UNCERTAIN_ENCODING_MESSAGE);
     this.present();
   }
 
