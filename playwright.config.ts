@@ -1,9 +1,13 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './test/support/chromium';
 
 export default defineConfig({
   fullyParallel: true,
+  // The default, half of the cores, leaves one of a 2-core machine's cores idle.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,
