@@ -1,7 +1,7 @@
 import { delay } from '@foxleaf/core/async/pacing';
 import { createSerial } from '@foxleaf/core/async/serial';
 import { type BookFormat, fileTypeOf } from '@foxleaf/core/items/fileTypes';
-import type { Item } from '@foxleaf/core/items/item';
+import { fileNameOf, type Item } from '@foxleaf/core/items/item';
 import { reasonFor } from '@foxleaf/core/refusal';
 import type { Draft } from '@foxleaf/core/saving/draft';
 import type { Channel } from '@foxleaf/pages/protocol/channel';
@@ -25,8 +25,9 @@ import type { PageChannel } from '../page/PageHost';
 /** How long Back waits for a busy page to hand over its last edits. */
 const LONGEST_SETTLE_MS = 3000;
 
-const UNCERTAIN_ENCODING_MESSAGE =
-  "This short file isn't UTF-8, so its encoding is a guess. Check its accents.";
+function showEncodingNotice(item: Item): void {
+  toast(`“${fileNameOf(item)}” isn't UTF-8, so its encoding is a guess. Check its accents.`);
+}
 
 type Page = PageChannel<DocumentPage>;
 
@@ -168,7 +169,6 @@ export class DocumentController {
       const failure = reasonFor(error, "It couldn't be read just now. Nothing was changed.");
       return this.store.setState({ failure });
     }
-    if (this.session.draft?.isEncodingUncertain) toast(UNCERTAIN_ENCODING_MESSAGE);
     this.present();
   }
 
@@ -196,6 +196,7 @@ export class DocumentController {
     const before = this.store.getState().layout;
     const mode = resumed ? before.mode : openingMode(item, session.request, before.mode);
     const layout = { ...before, mode };
+    if (draft.isEncodingUncertain && !resumed) showEncodingNotice(item);
     session.link = new DraftLink(item.id, draft, page);
     session.seeksHit = !resumed && query !== null && mode === 'preview';
 
