@@ -201,3 +201,20 @@ test('a truncating label covers the title only while the field is blurred', asyn
   fireEvent(title, 'focus');
   expect(queryLabel()).toBeNull();
 });
+
+test('the More menu uses a typed title that has not been blurred', async () => {
+  await editAsh();
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Rowan');
+  await press('More');
+  await press('Rename');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rowan');
+});
+
+test('confirming Rename unchanged keeps a name that ends in its own extension', async () => {
+  const { storage } = await appWith((library) => addFile(library, 'chart.js.js', 'draw()'));
+  await press(/^chart/);
+  await press('More');
+  await press('Rename');
+  await act(async () => fireEvent(screen.getByLabelText('Name'), 'submitEditing'));
+  expect(fileNames(await launch(storage.clone()))).toEqual(['chart.js.js']);
+});

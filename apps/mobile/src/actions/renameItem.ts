@@ -6,6 +6,7 @@ function stripExtension(itemId: string, typedName: string): string {
   const item = services().library.item(itemId);
   if (item?.kind !== 'imported' || !item.extension) return typedName;
   const name = typedName.trim();
+  if (name === item.name) return name;
   const suffix = `.${item.extension}`;
   return name.toLowerCase().endsWith(suffix.toLowerCase()) ? name.slice(0, -suffix.length) : name;
 }

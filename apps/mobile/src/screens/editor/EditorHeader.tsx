@@ -9,9 +9,9 @@ import { useIsHeaderHidden } from './useIsHeaderHidden';
 import { showItemMenu } from '../../actions/itemActions';
 import { exportActions, wayfindingActions } from '../../components/document/documentActions';
 import type { DocumentController } from '../../components/document/DocumentController';
-import { IconButton } from '../../components/IconButton';
 import { Segmented } from '../../components/Segmented';
 import { useItem } from '../../stores/libraryStore';
+import { services } from '../../stores/services';
 
 const MODES = [
   { value: 'source', label: 'Edit' },
@@ -39,11 +39,15 @@ export function EditorHeader({
   if (!item || isHidden) return null;
 
   const isLive = offers(item, 'live');
-  const showMore = (): void =>
-    showItemMenu(item, [
-      ...wayfindingActions(controller, item, mode),
-      ...(isLive ? exportActions(controller, item) : []),
+  const showMore = (): void => {
+    // `item` may have been renamed since this render.
+    const latestItem = services().library.item(item.id);
+    if (!latestItem) return;
+    showItemMenu(latestItem, [
+      ...wayfindingActions(controller, latestItem, mode),
+      ...(isLive ? exportActions(controller, latestItem) : []),
     ]);
+  };
   const modes = isLive && (
     <Segmented
       label="Mode"
@@ -60,11 +64,11 @@ export function EditorHeader({
         controller={controller}
         item={item}
         onBack={onBack}
+        onMore={showMore}
         right={
           <>
             <SaveChip itemId={item.id} />
             {landscape && modes}
-            <IconButton icon="more" label="More" onPress={showMore} />
           </>
         }
       />

@@ -8,6 +8,7 @@ import { useTitleDraft } from './useTitleDraft';
 import { AppText } from '../../components/AppText';
 import type { DocumentController } from '../../components/document/DocumentController';
 import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
 import { Inert } from '../../components/Inert';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useTheme } from '../../hooks/useTheme';
@@ -19,10 +20,12 @@ interface Props {
   readonly item: Item;
   readonly right: ReactNode;
   onBack(): unknown;
+  /** Called after a typed title is committed. On a phone, a tap on More does not blur the field. */
+  onMore(): void;
 }
 
 /** The Editor's screen header, whose title is a text input. */
-export function TitleBar({ controller, item, right, onBack }: Props): ReactElement {
+export function TitleBar({ controller, item, right, onBack, onMore }: Props): ReactElement {
   const { colors, dark } = useTheme();
   const { title, error, setTitle, commitTitle } = useTitleDraft(item);
   const isFocused = useStore(controller.store, (state) => state.isTitleFocused);
@@ -64,9 +67,15 @@ export function TitleBar({ controller, item, right, onBack }: Props): ReactEleme
       )}
     </View>
   );
+  const actions = (
+    <>
+      {right}
+      <IconButton icon="more" label="More" onPress={() => commitTitle().then(onMore)} />
+    </>
+  );
   return (
     <>
-      <ScreenHeader title={field} right={right} onBack={onBack} />
+      <ScreenHeader title={field} right={actions} onBack={onBack} />
       <FieldError message={error} style={styles.error} />
     </>
   );

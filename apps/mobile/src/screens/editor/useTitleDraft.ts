@@ -10,6 +10,7 @@ interface TitleDraft {
   readonly title: string;
   readonly error: string | null;
   setTitle(title: string): void;
+  /** Also waits for a commit that is already running. Never rejects. */
   commitTitle(): Promise<void>;
 }
 
@@ -17,6 +18,7 @@ interface TitleDraft {
 export function useTitleDraft({ id, name }: Item): TitleDraft {
   const [typedTitle, setTypedTitle] = useState<string>();
   const uncommittedTitle = useRef<string>(undefined);
+  const lastRename = useRef<Promise<void>>(undefined);
 
   const setTitle = (title: string): void => {
     uncommittedTitle.current = title;
@@ -26,8 +28,9 @@ export function useTitleDraft({ id, name }: Item): TitleDraft {
   const commitTitle = useCallback(async (): Promise<void> => {
     const title = uncommittedTitle.current;
     uncommittedTitle.current = undefined;
-    if (title === undefined || !services().library.item(id)) return;
-    await renameItem(id, title);
+    if (title === undefined || !services().library.item(id)) return lastRename.current;
+    lastRename.current = renameItem(id, title);
+    await lastRename.current;
     setTypedTitle(uncommittedTitle.current);
   }, [id]);
 
