@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import * as encodingStore from '@foxleaf/mobile/src/stores/encodingStore';
+
 import { findDocumentPage } from '../support/doubles/pages';
 import { addFile, launch } from '../support/library';
 import { renderApp } from '../support/renderApp';
@@ -35,4 +37,15 @@ test('an import does not open with a guessed encoding when detection keeps faili
 test('a short file in a code page says that its encoding is a guess', async () => {
   await openLatin1Import(() => 'windows-1252');
   expect(await screen.findByText(/its encoding is a guess/)).toBeOnTheScreen();
+});
+
+test('a detection gets a new page at once if its page unmounts while loading', async () => {
+  const encoding = encodingStore.detectEncoding(Uint8Array.of(0xe9));
+  await jest.advanceTimersByTimeAsync(0);
+  encodingStore.unmountEncodingPage();
+  await jest.advanceTimersByTimeAsync(0);
+
+  const { pageRequest } = encodingStore.useEncodingStore.getState();
+  pageRequest.onReady({ ask: async () => 'windows-1252' });
+  expect(await encoding).toBe('windows-1252');
 });

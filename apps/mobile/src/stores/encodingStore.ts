@@ -21,6 +21,7 @@ export const useEncodingStore = create<EncodingState>(() => ({ pageRequest: null
 const runSerially = createSerial();
 let mountCount = 0;
 let readyPage: Promise<Page> | undefined;
+let rejectReadyPage: ((error: Error) => void) | undefined;
 let currentInput: Uint8Array = new Uint8Array();
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -30,14 +31,16 @@ export const encodingPageHost: ExtractionHost = {
 };
 
 function mountEncodingPage(): Promise<Page> {
-  readyPage ??= new Promise((onReady) =>
-    useEncodingStore.setState({ pageRequest: { key: ++mountCount, onReady } }),
-  );
+  readyPage ??= new Promise((onReady, reject) => {
+    rejectReadyPage = reject;
+    useEncodingStore.setState({ pageRequest: { key: ++mountCount, onReady } });
+  });
   return readyPage;
 }
 
 export function unmountEncodingPage(): void {
   clearTimeout(idleTimer);
+  rejectReadyPage?.(new Error('The encoding page was unmounted before it was ready'));
   readyPage = undefined;
   useEncodingStore.setState({ pageRequest: null });
 }
