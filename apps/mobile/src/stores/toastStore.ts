@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { reasonFor } from '@foxleaf/core/refusal';
 
-export interface Toast {
+interface Toast {
   readonly message: string;
   readonly tone: 'info' | 'success' | 'error';
 }

@@ -9,7 +9,7 @@ export const ITEMS_KEY = 'items';
 export const SETTINGS_KEY = 'settings';
 
 /** Settings count only for their own generation, so one write of the list swaps them too. */
-export interface SettingsRecord {
+interface SettingsRecord {
   readonly generation: number;
   readonly settings: Settings;
 }

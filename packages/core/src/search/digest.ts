@@ -11,7 +11,7 @@ import { excerptOf } from '../text/excerpt';
 import { bodyStart, countWords } from '../text/words';
 
 /** Everything that the index derives from one item. */
-export interface Digest {
+interface Digest {
   readonly entry: SearchIndexEntry;
   readonly content: Uint8Array | null;
 }

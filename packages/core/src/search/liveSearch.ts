@@ -6,7 +6,7 @@ export interface Question extends Required<Pick<SearchOptions, 'filter'>> {
 
 export type Answer = Question & Results;
 
-export interface LiveSearch {
+interface LiveSearch {
   /** Ends the search before it, whose answers are then never heard. Null only ends it. */
   ask(question: Question | null): void;
 }

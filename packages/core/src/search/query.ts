@@ -15,7 +15,7 @@ const MATCH_WORK = 32;
 const FIRST_PROGRESS_MS = 60;
 const NEXT_PROGRESS_MS = 400;
 
-/** Makes no calls: without a JIT, they were most of the time that sorting 10,000 hits took. */
+/** Makes no function calls, because without a JIT they would dominate the sort. */
 function compareRanks(a: Hit, b: Hit): number {
   if (a.item.pinned !== b.item.pinned) return a.item.pinned ? -1 : 1;
   if (a.inName !== b.inName) return a.inName ? -1 : 1;

@@ -49,7 +49,7 @@ export interface SearchIndex {
   /** The summaries at the top of the library have been read. */
   readonly ready: Promise<void>;
   summary(id: string): ItemSummary | undefined;
-  /** Spares detecting an import's encoding again. Undefined unless its entry is current. */
+  /** The encoding detected during indexing. Undefined unless the entry for `id` is current. */
   getCachedEncoding(id: string): string | undefined;
   subscribe(listener: (change: IndexChange) => void): Unsubscribe;
 

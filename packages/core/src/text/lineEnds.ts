@@ -1,18 +1,13 @@
+import { countOccurrences } from './occurrences';
 import type { StoredText } from '../library/library';
-
-function occurrences(text: string, part: string): number {
-  let count = 0;
-  for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) count++;
-  return count;
-}
 
 /** A file with mixed line ends takes its commonest, so that a save changes the fewest lines. */
 export function toStoredText(raw: string): StoredText {
   if (!raw.includes('\r')) return { text: raw, lineEnd: '\n' };
   const text = raw.replace(/\r\n?/g, '\n');
   const pairs = raw.length - text.length;
-  const returns = occurrences(raw, '\r') - pairs;
-  const feeds = occurrences(raw, '\n') - pairs;
+  const returns = countOccurrences(raw, '\r') - pairs;
+  const feeds = countOccurrences(raw, '\n') - pairs;
   if (pairs >= feeds && pairs >= returns) return { text, lineEnd: '\r\n' };
   return { text, lineEnd: returns > feeds ? '\r' : '\n' };
 }

@@ -10,8 +10,8 @@ import type { Preview } from '../preview/preview';
 import type { Channel } from '../protocol/channel';
 import type { DocumentHost, OpenBook } from '../protocol/document';
 
-/** Keeps a chapter's title off the top edge. */
-const HEADING_DEPTH = 0.03;
+/** A heading's offset from the top after a jump, as a fraction of the viewport height. */
+const HEADING_OFFSET_RATIO = 0.03;
 
 /** A book has no source, so it is a preview and nothing else. */
 export function showBook(
@@ -46,7 +46,7 @@ export function showBook(
     restyle: preview.restyle,
     focus,
     jumpTo(target) {
-      preview.scrollTo(target, HEADING_DEPTH);
+      preview.scrollTo(target, HEADING_OFFSET_RATIO);
       outbox.moved();
     },
     settle() {

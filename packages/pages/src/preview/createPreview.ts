@@ -37,8 +37,8 @@ export function createPreview(options: PreviewOptions): Preview {
   let visible = false;
   let frame = 0;
   let due: Due = {};
-  /** The last jump. Until the reader moves on, it is made again when a picture pushes the text. */
-  let aim: (() => void) | undefined;
+  /** Repeated when a loaded picture shifts the layout. Cleared by a user scroll or an edit. */
+  let lastJump: (() => void) | undefined;
 
   const linkedText: FormatHost['linkedText'] = (reference) => app.ask('linkedText', reference);
   const content = format(source, { linkedText, refresh: () => defer({ refresh: true }) });
@@ -61,7 +61,7 @@ export function createPreview(options: PreviewOptions): Preview {
   const stage: Stage = new Stage(article, content, {
     ready,
     onScroll() {
-      aim = undefined;
+      lastJump = undefined;
       onScroll();
     },
     onRest: () => finder.recount(),
@@ -70,7 +70,7 @@ export function createPreview(options: PreviewOptions): Preview {
       finder.decorate(element);
       void finished.then(() => {
         finder.decorate(element);
-        if (aim && !outdated && element.querySelector('.picture')) defer({ move: aim });
+        if (lastJump && !outdated && element.querySelector('.picture')) defer({ move: lastJump });
       });
       return element;
     },
@@ -79,7 +79,8 @@ export function createPreview(options: PreviewOptions): Preview {
   const finder = new Finder(content, strip, {
     report: (status) => app.tell('found', status),
     reveal(position, pick) {
-      move((aim = () => stage.reveal(position, pick)));
+      lastJump = () => stage.reveal(position, pick);
+      move(lastJump);
       onScroll();
     },
   });
@@ -141,7 +142,8 @@ export function createPreview(options: PreviewOptions): Preview {
       if (position === null) return;
       const name = CSS.escape(ANCHOR_PREFIX + id);
       const target = (block: Element) => block.querySelector(`#${name}, [name=${name}]`);
-      move((aim = () => stage.reveal(position, target, 0.02)));
+      lastJump = () => stage.reveal(position, target, 0.02);
+      move(lastJump);
       onScroll();
     },
   });
@@ -149,7 +151,7 @@ export function createPreview(options: PreviewOptions): Preview {
   return {
     edit(edited, span) {
       source = edited;
-      aim = undefined;
+      lastJump = undefined;
       defer({ span: due.span ? joinSpans(due.span, span) : span });
     },
     setVisible(showing) {
@@ -166,7 +168,7 @@ export function createPreview(options: PreviewOptions): Preview {
     },
     scrollTo(position, depth = 0) {
       const idle = frame === 0;
-      aim = () => viewport.show(position, depth);
+      lastJump = () => viewport.show(position, depth);
       defer({ goal: { position, depth }, move: undefined });
       // Scroll sync must not lag a frame behind the other pane.
       if (idle) ready();

@@ -1,6 +1,6 @@
 import { decodePercentEscapes } from '@foxleaf/core/text/url';
 
-export interface TapActions {
+interface TapActions {
   goToAnchor(id: string): void;
   follow(target: string): void;
   copy(card: Element): void;

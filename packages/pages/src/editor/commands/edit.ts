@@ -54,7 +54,7 @@ export const lineOrNull = ({ doc }: EditorState, number: number): Line | null =>
 export const indentOf = (text: string): string => /^[ \t]*/.exec(text)?.[0] ?? '';
 
 /** The middle part is left selected. */
-export type Snippet = readonly [before: string, selected: string, after: string];
+type Snippet = readonly [before: string, selected: string, after: string];
 
 export function insertSnippet(
   state: EditorState,

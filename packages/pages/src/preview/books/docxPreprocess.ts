@@ -4,6 +4,7 @@
 import { convertEquation } from './docxEquations';
 import type { ParagraphNumberer } from './docxNumbering';
 import { findChild, findDescendants } from './docxXml';
+import { createElementFactory } from '../passages/elementFactory';
 
 export const PREPROCESS_STYLE_MAP = [
   "r.FoxleafInlineMath => span[data-math='inline']:fresh",
@@ -12,16 +13,11 @@ export const PREPROCESS_STYLE_MAP = [
   'r.FoxleafGraphic => span.doc-graphic:fresh',
 ];
 
-function createRun({ ownerDocument }: Element, styleId: string, text: string): Element {
-  const { namespaceURI } = ownerDocument.documentElement;
-  const createElement = (name: string, ...children: (Element | string)[]): Element => {
-    const element = ownerDocument.createElementNS(namespaceURI, `w:${name}`);
-    element.append(...children);
-    return element;
-  };
-  const style = createElement('rStyle');
-  style.setAttributeNS(namespaceURI, 'w:val', styleId);
-  return createElement('r', createElement('rPr', style), createElement('t', text));
+function createRun(root: Element, styleId: string, text: string): Element {
+  const createElement = createElementFactory(root);
+  const style = createElement('w:rStyle');
+  style.setAttributeNS(root.namespaceURI, 'w:val', styleId);
+  return createElement('w:r', createElement('w:rPr', style), createElement('w:t', text));
 }
 
 function replaceEquations(root: Element): void {

@@ -13,7 +13,7 @@ export function findDescendants(root: Element, name: string): Element[] {
   return [...root.getElementsByTagNameNS('*', name)];
 }
 
-export function getAttribute(element: Element | undefined, name: string): string | undefined {
+function getAttribute(element: Element | undefined, name: string): string | undefined {
   return element?.getAttributeNS(element.namespaceURI, name) ?? undefined;
 }
 

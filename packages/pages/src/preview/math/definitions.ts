@@ -1,5 +1,5 @@
 /** One macro definition in TeX source. */
-export interface Definition {
+interface Definition {
   readonly from: number;
   readonly to: number;
   /** The same definition in the commands that KaTeX accepts. */

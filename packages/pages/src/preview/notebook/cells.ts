@@ -12,7 +12,7 @@ export interface Cell {
   readonly attachments: ReadonlyMap<string, Bundle>;
 }
 
-export interface Notebook {
+interface Notebook {
   readonly language: string;
   readonly cells: readonly Cell[];
 }

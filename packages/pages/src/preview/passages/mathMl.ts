@@ -1,11 +1,9 @@
+import { createElementFactory } from './elementFactory';
+
 /** Chromium has no `<mfenced>`, and would show its content without the brackets and commas. */
 export function expandFences(root: Element): void {
   for (const fenced of root.querySelectorAll('mfenced')) {
-    const createElement = (name: string, ...children: (Element | string)[]): Element => {
-      const element = root.ownerDocument.createElementNS(fenced.namespaceURI, name);
-      element.append(...children);
-      return element;
-    };
+    const createElement = createElementFactory(fenced);
     const separators = [...(fenced.getAttribute('separators') ?? ',').replace(/\s/g, '')];
     const content = [...fenced.children].flatMap((child, index) => {
       const separator = index > 0 && (separators[index - 1] ?? separators.at(-1));

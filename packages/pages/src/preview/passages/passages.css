@@ -91,7 +91,7 @@ li > .doc-number {
   background: #fff;
 }
 
-.preview-svg figure.doc-pale img {
+.preview-svg figure.doc-all-white img {
   background: #808080;
 }
 

@@ -101,7 +101,7 @@ export function makeReadable(root: HTMLElement, linked: readonly StyleRule[] = [
     // Verse sets its lines this way. On anything else it is page layout.
     if (style && element.localName !== 'span') element.style.removeProperty('display');
   }
-  // A line of verse that is a block already ends there.
+  // A `<br>` after a block-level span, as in verse, would add an empty line.
   for (const lineBreak of root.querySelectorAll('span[style*=block] + br')) lineBreak.remove();
   root.querySelectorAll(PLAIN_BOXES).forEach(replaceWithDiv);
   expandFences(root);

@@ -13,7 +13,7 @@ export interface RenderSetting extends DiagramSetting {
   readonly tickable: boolean;
 }
 
-export interface RenderedBlock {
+interface RenderedBlock {
   readonly element: HTMLElement;
   /** Colouring, pictures and diagrams are all in place. */
   readonly finished: Promise<unknown>;

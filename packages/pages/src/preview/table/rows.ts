@@ -12,7 +12,7 @@ export interface Row {
 /** Parsing a stretch at a time keeps the cost of a stray quote near that quote. */
 const STRETCH = 16 * 1024;
 
-/** As in `a, "b, c"`. Papa Parse does not take a quote after a space to open a cell. */
+/** As in `a, "b, c"`. Papa Parse treats a quote after a space as literal text. */
 const PADDED_QUOTE = /^ +"/;
 
 function trimmed(cells: string[]): string[] {

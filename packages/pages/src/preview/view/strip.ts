@@ -1,7 +1,7 @@
 import type { Block, BlockDocument } from '../format';
 import { RecentCache } from '../render/recentCache';
 
-export interface Mounted {
+interface Mounted {
   readonly from: number;
   readonly to: number;
   readonly key: string;

@@ -11,7 +11,7 @@ const LACKS_NAMESPACE = /<svg(?=[\s>])(?![^>]*\sxmlns\s*=)/;
 const PAINT = /\b(?:fill|stroke|color)\s*[=:]\s*["']?(?!none|currentcolor)([#\w]+)/gi;
 const WHITE = /^(white|#fff|#(f[\da-f]){3})$/i;
 
-/** A logo made for dark pages would vanish on paper. */
+/** Such an SVG would be invisible on the default white background. */
 function isAllWhite(svg: string): boolean {
   const paints = Array.from(svg.matchAll(PAINT), ([, paint = '']) => paint);
   return paints.length > 0 && paints.every((paint) => WHITE.test(paint));
@@ -37,8 +37,8 @@ export const svgFormat: Format = (source) => {
     return noticeDocument('This drawing is damaged: it is not valid SVG. Source shows its text.');
   }
   const title = drawing.querySelector(':scope > title')?.textContent ?? 'Drawing';
-  const ground = isAllWhite(svg) ? ' class="doc-pale"' : '';
-  const html = `<figure${ground}>${pictureHtml('drawing', title)}</figure>${labelsHtml(drawing)}`;
+  const classAttribute = isAllWhite(svg) ? ' class="doc-all-white"' : '';
+  const html = `<figure${classAttribute}>${pictureHtml('drawing', title)}</figure>${labelsHtml(drawing)}`;
   return {
     ...passageDocument(cutIntoPassages(parseInert(html)), svg),
     picture: () => Promise.resolve(drawingUrl(new XMLSerializer().serializeToString(drawing))),

@@ -2,7 +2,7 @@ import { Input } from '../engine/input';
 import { splitAt, unbraced } from '../engine/syntax';
 
 /** The fields of one entry of a `.bib` file, as TeX. */
-export type Entry = ReadonlyMap<string, string>;
+type Entry = ReadonlyMap<string, string>;
 
 const ENTRY_START = /^[ \t]*@(?!comment|string|preamble)\w+ *\{\s*([^\s,{}]+)\s*,/gim;
 const FIELD_NAME = /[\s,]*[\w-]+\s*=\s*/y;

@@ -1,5 +1,7 @@
 import type { MarkedToken, Token } from 'marked';
 
+import { countOccurrences } from '@foxleaf/core/text/occurrences';
+
 import type { AlertMarker } from './alerts';
 import type { Formula } from './formulas';
 
@@ -36,9 +38,7 @@ export function childrenOf(token: NoteToken): NoteToken[] {
 }
 
 export function countLines(text: string): number {
-  let count = 0;
-  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
-  return count;
+  return countOccurrences(text, '\n');
 }
 
 /** The offset at which each line starts. */
