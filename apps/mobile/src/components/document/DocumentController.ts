@@ -111,7 +111,12 @@ export class DocumentController {
 
   /** Returns the call that closes the item again. */
   open(request: DocumentRequest): () => void {
-    void this.inTurn(() => this.begin(request));
+    const { library, drafts } = services();
+    const isBook = library.item(request.itemId)?.isTextual === false;
+    // The file is read while the previous item is still closing. `begin` reports a failure.
+    const pendingDraft = isBook ? undefined : drafts.open(request.itemId);
+    pendingDraft?.catch(() => undefined);
+    void this.inTurn(() => this.begin(request, pendingDraft));
     return () => void this.inTurn(() => this.end());
   }
 
@@ -159,12 +164,10 @@ export class DocumentController {
     else this.waiting.push(task);
   }
 
-  private async begin(request: DocumentRequest): Promise<void> {
+  private async begin(request: DocumentRequest, pendingDraft?: Promise<Draft>): Promise<void> {
     this.store.setState(UNOPENED);
-    const { library, drafts } = services();
-    const isBook = library.item(request.itemId)?.isTextual === false;
     try {
-      this.session = { request, draft: isBook ? undefined : await drafts.open(request.itemId) };
+      this.session = { request, draft: await pendingDraft };
     } catch (error) {
       const failure = reasonFor(error, "It couldn't be read just now. Nothing was changed.");
       return this.store.setState({ failure });
