@@ -31,7 +31,7 @@ function showEncodingNotice(item: Item): void {
 
 type Page = PageChannel<DocumentPage>;
 
-export interface DocumentRequest {
+interface DocumentRequest {
   readonly itemId: string;
   readonly editable: boolean;
   readonly query?: string;
@@ -136,22 +136,22 @@ export class DocumentController {
       const item = request && services().library.item(request.itemId);
       if (!item || !previewOf(item, request.editable)) return;
       if (mode !== 'source' && isTooLongToPreview(item)) return tellLimit('previewBytes');
-      page.takeKeyboard();
+      page.focus();
       this.arrange({ mode });
     });
 
   readonly focus = (): void => {
-    this.page?.takeKeyboard();
+    this.page?.focus();
     this.tell('focus');
   };
 
   readonly restoreKeyboardFocus = (): void => {
     const { shown, finding, isTitleFocused } = this.store.getState();
-    if (shown && !finding && !isTitleFocused) this.page?.takeKeyboard();
+    if (shown && !finding && !isTitleFocused) this.page?.focus();
   };
 
   /** On Android, `KeyboardController.dismiss` closes only the keyboard of a native text input. */
-  readonly blur = (): void => this.page?.releaseKeyboard();
+  readonly blur = (): void => this.page?.blur();
 
   /** Leaving unmounts the page, and with it any edit that is still crossing the bridge. */
   async settle(): Promise<void> {
@@ -180,7 +180,7 @@ export class DocumentController {
     const item = session && services().library.item(session.request.itemId);
     if (!page || !item || this.store.getState().failure) return;
     const { book } = fileTypeOf(item);
-    page.takeKeyboard({ openSoftKeyboard: session.request.fresh });
+    page.focus({ openSoftKeyboard: session.request.fresh });
     if (session.draft) this.presentText(page, session, item, session.draft);
     else if (book) void this.presentBook(page, session, item, book);
   }

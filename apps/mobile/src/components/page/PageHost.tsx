@@ -13,8 +13,8 @@ import type { WebPageHandle } from '../../device/parts';
 import { services } from '../../stores/services';
 
 export interface PageChannel<Page extends Methods<Page>> extends Channel<Page> {
-  readonly takeKeyboard: WebPageHandle['focus'];
-  readonly releaseKeyboard: WebPageHandle['blur'];
+  readonly focus: WebPageHandle['focus'];
+  readonly blur: WebPageHandle['blur'];
 }
 
 interface Props<Host, Page extends Methods<Page>> {
@@ -56,8 +56,8 @@ export function PageHost<Host extends Methods<Host>, Page extends Methods<Page>>
     onReady({
       tell,
       ask,
-      takeKeyboard: (options) => view.current?.focus(options),
-      releaseKeyboard: () => view.current?.blur(),
+      focus: (options) => view.current?.focus(options),
+      blur: () => view.current?.blur(),
     });
   };
 
