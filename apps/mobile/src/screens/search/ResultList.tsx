@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Item } from '@foxleaf/core/items/item';
@@ -21,16 +21,21 @@ function keyOf(row: ResultRow): string {
   return `${row.type} ${row.type === 'recent' ? row.item.id : row.hit.item.id}`;
 }
 
+/** A running search publishes new rows again and again, but the hits in them stay the same. */
+const HitCard = memo(function HitCard({
+  type,
+  hit,
+}: Extract<ResultRow, { hit: Hit }>): ReactElement {
+  if (type === 'content') return <ContentHit hit={hit} />;
+  return <ItemCard item={hit.item} title={<MarkedName hit={hit} />} body={null} />;
+});
+
 function drawRow({ item: row }: { item: ResultRow }): ReactElement {
   if (row.type === 'heading')
     return <SectionLabel style={styles.heading}>{row.label}</SectionLabel>;
   return (
     <View style={styles.card}>
-      {row.type === 'recent' && <ItemCard item={row.item} />}
-      {row.type === 'name' && (
-        <ItemCard item={row.hit.item} title={<MarkedName hit={row.hit} />} body={null} />
-      )}
-      {row.type === 'content' && <ContentHit hit={row.hit} />}
+      {row.type === 'recent' ? <ItemCard item={row.item} /> : <HitCard {...row} />}
     </View>
   );
 }
