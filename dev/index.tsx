@@ -9,6 +9,7 @@ import { exportPdf } from './standIns/exportPdf';
 import { addressOf, handOff } from './standIns/handOff';
 import { PdfView } from './standIns/PdfView';
 import { pickers } from './standIns/pickers';
+import { resendScrollEventsOnReveal } from './standIns/scrollEvents';
 import { storage } from './standIns/storage';
 import { WebPage } from './standIns/WebPage';
 
@@ -25,6 +26,7 @@ const browser: DeviceParts = {
 
 async function start(): Promise<void> {
   if (new URLSearchParams(location.search).has('samples')) await addSamples(browser);
+  resendScrollEventsOnReveal();
   registerRootComponent(() => <App device={browser} />);
 }
 

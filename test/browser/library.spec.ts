@@ -64,10 +64,7 @@ test.describe('with a touch screen', () => {
   });
 });
 
-test('a long list draws only what is near, and keeps its place while a note is open', async ({
-  page,
-  baseURL,
-}) => {
+async function openLongLibrary(page, baseURL) {
   const notes = Array.from({ length: 500 }, (_, hoursAgo) => ({
     fileName: `Note ${hoursAgo}.md`,
     kind: 'markdown',
@@ -76,6 +73,30 @@ test('a long list draws only what is near, and keeps its place while a note is o
   }));
   await seedBrowser(page, baseURL, await storageWith(notes));
   await openApp(page);
+}
+
+test('a row that was tapped while the list scrolled shows again after Back', async ({
+  page,
+  baseURL,
+}) => {
+  await openLongLibrary(page, baseURL);
+  await row(page, 'Note 25').scrollIntoViewIfNeeded();
+  await expect(row(page, 'Note 45')).toContainText('Rain fell.');
+  await row(page, 'Note 45').evaluate(async (card) => {
+    card.scrollIntoView({ block: 'center' });
+    await new Promise(requestAnimationFrame);
+    card.click();
+  });
+  await expect(documentFrame(page).getByText('Rain fell.')).toBeVisible();
+  await goBack(page);
+  await expect(row(page, 'Note 45')).toBeInViewport();
+});
+
+test('a long list draws only what is near, and keeps its place while a note is open', async ({
+  page,
+  baseURL,
+}) => {
+  await openLongLibrary(page, baseURL);
   // Cards grow as their excerpts arrive, so each is waited for.
   for (const name of ['Note 25', 'Note 45']) {
     await expect(row(page, name)).toContainText('Rain fell.');
