@@ -4,6 +4,7 @@ import { hasText, nameLowerOf, type SearchIndexEntry } from './entry';
 import { createMatcher, type Matcher } from './matcher';
 import { createIndexPacer } from './pacer';
 import type { Hit, Results, SearchOptions } from './searchIndex';
+import { delay } from '../async/pacing';
 import { fileTypeOf } from '../items/fileTypes';
 import type { Item } from '../items/item';
 import { fold } from '../text/fold';
@@ -55,7 +56,7 @@ export class Query {
       await this.scanShards();
       await this.scanUnindexed();
     }
-    return this.results();
+    return this.getResults();
   }
 
   private async scanMemory(): Promise<void> {
@@ -131,13 +132,22 @@ export class Query {
     const { signal, onProgress } = this.options;
     if (signal?.aborted) return false;
     if (onProgress && Date.now() >= this.progressDue) {
-      onProgress(this.results());
+      await this.reportProgress(onProgress);
       this.progressDue = Date.now() + (this.hits.size > 0 ? NEXT_PROGRESS_MS : FIRST_PROGRESS_MS);
     }
     return true;
   }
 
-  private results(): Results {
+  /** Sorting the hits and rendering them each take a time slice of their own. */
+  private async reportProgress(onProgress: (results: Results) => void): Promise<void> {
+    await delay(0);
+    const results = this.getResults();
+    await delay(0);
+    if (!this.options.signal?.aborted) onProgress(results);
+    await delay(0);
+  }
+
+  private getResults(): Results {
     const hits = [...this.hits.values()].sort(compareRanks);
     return {
       names: hits.filter(({ inName }) => inName),
