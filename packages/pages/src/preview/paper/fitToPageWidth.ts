@@ -1,6 +1,8 @@
 import { create } from '../render/piece';
 
 const WIDE_CONTAINERS = '[data-math="display"], .table-frame';
+/** Text can print wider than it measures on screen, where fonts are hinted. */
+const SAFETY_FACTOR = 0.94;
 
 /**
  * Scales down the formulas and tables that are wider than the page, which a printer would clip.
@@ -24,6 +26,7 @@ export async function fitToPageWidth(
   }));
   page.remove();
   for (const { content, scale } of measurements) {
-    if (scale < 1 && content instanceof HTMLElement) content.style.zoom = scale.toFixed(2);
+    if (scale < 1 && content instanceof HTMLElement)
+      content.style.zoom = (scale * SAFETY_FACTOR).toFixed(3);
   }
 }
