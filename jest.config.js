@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const babel = {
   presets: ['babel-preset-expo'],
   plugins: ['@babel/plugin-transform-dynamic-import'],
@@ -48,6 +50,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  // The default is a single worker on a 2-core machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   projects: [plain('core'), plain('pages'), phone('ios'), phone('android')],
 };

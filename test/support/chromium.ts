@@ -1,9 +1,16 @@
 import which from 'which';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell has no browser UI to start for each test, which halves a short test's time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const executablePath =
-  process.env.CHROMIUM ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  process.env.CHROMIUM ??
+  EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
 
 if (!executablePath) throw new Error('Put Chromium on PATH, or its location in CHROMIUM.');
 
