@@ -59,8 +59,11 @@ export function createExtractionPage(app: Channel<ExtractionHost>): ExtractionPa
     },
     nextPages: () => Promise.race([abandoned, nextPages()]),
     async detectEncoding(byteCount) {
-      const { detectEncoding } = await loadPart<typeof Encoding>('encoding');
-      return detectEncoding(await readBytes(app, 0, byteCount));
+      const [{ detectEncoding }, bytes] = await Promise.all([
+        loadPart<typeof Encoding>('encoding'),
+        readBytes(app, 0, byteCount),
+      ]);
+      return detectEncoding(bytes);
     },
   };
 }
