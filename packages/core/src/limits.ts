@@ -1,3 +1,5 @@
+import type { PreviewFormat } from './items/fileTypes';
+
 const MB = 1024 * 1024;
 
 /** Past one of these the user gets a quick message that names it, and nothing is lost. */
@@ -14,3 +16,9 @@ export const LIMITS = {
   unconfirmedImportBytes: 200 * MB,
   backupBytes: 4096 * MB,
 } as const;
+
+/** Tables and notebooks are previewed at any size that can be opened. */
+export function getPreviewByteLimit(format: PreviewFormat | null | undefined): number {
+  const isUnlimited = !format || format === 'table' || format === 'notebook';
+  return isUnlimited ? Infinity : LIMITS.previewBytes;
+}

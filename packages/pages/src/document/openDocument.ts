@@ -2,7 +2,7 @@ import { isolateHistory } from '@codemirror/commands';
 import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
 
-import { LIMITS } from '@foxleaf/core/limits';
+import { getPreviewByteLimit, LIMITS } from '@foxleaf/core/limits';
 import { findMatches } from '@foxleaf/core/text/fold';
 
 import { liveCounts } from './counts/liveCounts';
@@ -88,10 +88,10 @@ export function openDocument(
       ((onScroll) => {
         const onTick = editable ? (offset: number) => tickTask(view, offset) : null;
         const source = view.state.doc;
-        const { format } = FORMATS[kind];
+        const format = FORMATS[kind];
         return createPreview({ pane: panes.preview, kind, format, source, app, onScroll, onTick });
       }),
-    previewBytes: (kind && FORMATS[kind].maxBytes) ?? Infinity,
+    previewBytes: getPreviewByteLimit(kind),
     onMove: () => outbox.moved(),
     onTooLargeToPreview: () => app.tell('passedLimit', 'previewBytes'),
   });

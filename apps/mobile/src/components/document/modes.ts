@@ -1,6 +1,6 @@
 import { fileTypeOf, offers, type PreviewFormat } from '@foxleaf/core/items/fileTypes';
 import type { Item } from '@foxleaf/core/items/item';
-import { LIMITS } from '@foxleaf/core/limits';
+import { getPreviewByteLimit, LIMITS } from '@foxleaf/core/limits';
 import { sizeLabel } from '@foxleaf/core/text/labels';
 import type { Mode } from '@foxleaf/pages/protocol/document';
 
@@ -20,7 +20,7 @@ export function previewOf(item: Item, editable: boolean): PreviewFormat | null {
 }
 
 export function isTooLongToPreview(item: Item): boolean {
-  return offers(item, 'live') && item.sizeBytes > LIMITS.previewBytes;
+  return item.sizeBytes > getPreviewByteLimit(fileTypeOf(item).preview);
 }
 
 /** A reader starts where the type is best read. A writer who goes from note to note keeps the mode. */
