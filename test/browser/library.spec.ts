@@ -195,7 +195,13 @@ test('the fox and the cards move, unless the system asks for less motion', async
     await expect(rows(page).first()).toBeVisible();
   };
 
-  expect(await animationsDuring(pin('Fourier notes'))).toBeGreaterThan(0);
+  // A card glides only if its pin is stored within GLIDE_WINDOW_MS, which a stalled machine can miss.
+  const pinTwoItems = async () => {
+    await pin('Reading tracks.pdf')();
+    await pin('Fourier notes')();
+  };
+
+  expect(await animationsDuring(pinTwoItems)).toBeGreaterThan(0);
   expect(await animationsDuring(meetTheFox)).toBeGreaterThan(0);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   expect(await animationsDuring(pin('Trip to Lisbon'))).toBe(0);
