@@ -54,6 +54,14 @@ test.each(['\n', ''])('a huge HTML table with %j between rows is cut between the
   expect(blocks[5].html()).toMatch(/^<table><\/col>\n(<tr><td>a<\/td><\/tr>\n?)+<\/table>$/);
 });
 
+test('a key does not render the preceding block again', () => {
+  const note = openNote('- [ ] One\n- [x] Two\n\nLast');
+  jest.runAllTimers();
+  note.content.blockAt(0).html();
+  note.replace(note.content.length, note.content.length, '!');
+  expect(charactersLexed(() => note.content.blockAt(0).html())).toBe(0);
+});
+
 test('a long diagram stays whole', () => {
   expect(openNote(`~~~mermaid\ngraph TD\n${filled('a --> b\n')}~~~\n`).blocks()).toHaveLength(1);
 });

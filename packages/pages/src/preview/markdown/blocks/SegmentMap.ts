@@ -1,7 +1,14 @@
 import type { Text } from '@codemirror/state';
 
 import { readSegments } from './readSegments';
-import { type Carry, NOTE_START, sameCarry, sameData, type Segment } from './segment';
+import {
+  type Carry,
+  isSameSegment,
+  NOTE_START,
+  sameCarry,
+  sameData,
+  type Segment,
+} from './segment';
 import { type Placed, SpanList } from './SpanList';
 import { MAX_REACH } from './units';
 import type { EditedSpan } from '../../format';
@@ -66,6 +73,7 @@ export class SegmentMap {
       return to <= from ? to : moved(to);
     });
 
+    const preceding = segments.at(first);
     this.source = source;
     const removed = segments.remove(first, count, newTo - oldTo);
     this.seams = this.seams.filter((seam) => seam < start || seam > oldTo).map(moved);
@@ -80,7 +88,17 @@ export class SegmentMap {
       removed.push(...step.removed);
       seam = step.end;
     }
-    return this.isComplete && keepFacts(removed, added);
+    const keptFacts = this.isComplete && keepFacts(removed, added);
+    if (keptFacts && preceding && preceding.to <= from) this.restoreIfEqual(first, preceding);
+    return keptFacts;
+  }
+
+  /** Rendered HTML is cached by segment identity, so an unedited segment keeps its object. */
+  private restoreIfEqual(index: number, { item: old, from }: Placed<Segment>): void {
+    const current = this.segments.at(index);
+    if (current?.from !== from || !isSameSegment(current.item, old)) return;
+    this.segments.remove(index, 1);
+    this.segments.insert(index, old, from);
   }
 
   /** The segment before the edited one is affected too, since the edit may join the two. */

@@ -50,3 +50,10 @@ export const sameData = (a: unknown, b: unknown): boolean =>
 
 export const sameCarry = (a: Carry, b: Carry): boolean =>
   (Object.keys(a) as (keyof Carry)[]).every((field) => sameData(a[field], b[field]));
+
+export const isSameSegment = (a: Segment, b: Segment): boolean =>
+  a.length === b.length &&
+  a.reach === b.reach &&
+  sameCarry(a.entry, b.entry) &&
+  sameCarry(a.exit, b.exit) &&
+  sameData(a.facts, b.facts);
