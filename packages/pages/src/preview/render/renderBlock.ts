@@ -2,6 +2,7 @@ import { codePiece, languageOf } from './code';
 import { diagramPiece, type DiagramSetting } from './diagrams';
 import { formulaPiece } from './formulas';
 import { patchChildren } from './patch';
+import { patchText } from './patchText';
 import { picturePiece, type PictureSource } from './pictures';
 import { create, type Piece } from './piece';
 import { sanitise } from './sanitise';
@@ -20,6 +21,7 @@ interface RenderedBlock {
 }
 
 const signatures = new WeakMap<Node, string>();
+const renderedInputs = new WeakMap<Element, { html: string; mathPrelude?: string }>();
 
 /** A `pre` that holds other markup, such as links, is the author's own and is left alone. */
 const isPlainCode = (pre: HTMLElement): boolean =>
@@ -41,7 +43,15 @@ export function renderBlock(
   setting: RenderSetting,
   element: HTMLElement = create('div', 'block'),
 ): RenderedBlock {
-  const draft = sanitise(block.html());
+  const input = { html: block.html(), mathPrelude: block.mathPrelude };
+  const previous = renderedInputs.get(element);
+  renderedInputs.set(element, input);
+  const hasSamePrelude = previous !== undefined && previous.mathPrelude === input.mathPrelude;
+  if (hasSamePrelude && patchText(element, previous.html, input.html, signatures)) {
+    return { element, finished: Promise.resolve() };
+  }
+
+  const draft = sanitise(input.html);
   addStructure(draft, setting.tickable);
   element.classList.toggle('floats', draft.querySelector('img[align], [style*=float]') !== null);
   const pieces: Piece[] = [];
