@@ -97,11 +97,15 @@ test('the place survives a late picture above it, and a rotation', async ({ page
   await expect.poll(place).toBeCloseTo(before, -0.5);
 });
 
-test('a short note is wholly in the page, and a key changes only its own text', async ({
-  page,
-}) => {
-  await openDocumentPage(page, note(30).replace('# First', 'First'), { position: 'First'.length });
-  await expect(preview(page)).toContainText('Last line');
+async function openShortNote(page, cursorText) {
+  const text = note(30).replace('# First', 'First');
+  await openDocumentPage(page, text, { position: text.indexOf(cursorText) + cursorText.length });
+  await expect(preview(page)).toContainText(/^First[^]*Last line/);
+}
+
+test('a key changes only its own text node', async ({ page }) => {
+  await openDocumentPage(page, 'First\n\nSecond', { position: 'First'.length });
+  await expect(preview(page)).toContainText('Second');
   await preview(page).evaluate((article) => {
     window.changes = [];
     new MutationObserver((records) => changes.push(...records.map(({ type }) => type))).observe(
@@ -112,10 +116,67 @@ test('a short note is wholly in the page, and a key changes only its own text', 
   await page.keyboard.type('s');
   await expect(preview(page).getByText('Firsts')).toBeInViewport();
   expect(await page.evaluate('changes')).toEqual(['characterData']);
+});
 
-  await page.keyboard.press('Control+End');
+test('typing unmounts the distant blocks of a short note without moving the rest', async ({
+  page,
+}) => {
+  await openShortNote(page, 'Words of part 15');
+  const expectedTop = await topOf(heading(page, 'Part 15'));
   await page.keyboard.type('!');
+  await expect(preview(page)).not.toContainText(/First|Last line/);
+  expect(await topOf(heading(page, 'Part 15'))).toBe(expectedTop);
+});
+
+for (const [name, sendInput] of Object.entries({
+  'pointing at the preview': (page) => scroller(page).hover(),
+  'focusing the preview': (page) => scroller(page).focus(),
+  'scrolling the source': async (page) => {
+    await page.locator('.cm-scroller').hover();
+    await page.mouse.wheel(0, 100);
+  },
+})) {
+  test(`after typing, ${name} mounts all of a short note`, async ({ page }) => {
+    await openShortNote(page, 'Words of part 15');
+    await page.keyboard.type('!');
+    await expect(preview(page)).not.toContainText('Last line');
+    await expect(async () => {
+      await sendInput(page);
+      await expect(preview(page)).toContainText(/^First[^]*Last line/, { timeout: 2000 });
+    }).toPass();
+  });
+}
+
+test('a floated picture that hangs into the pane stays during typing', async ({ page }) => {
+  const picture = `data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='60' height='1500'/%3E`;
+  const text = `<img src="tall.svg" alt="Tall" align="right">\n\n${'Line\n\n'.repeat(60)}`;
+  await openDocumentPage(page, text, { position: 210, linked: { 'tall.svg': picture } });
+  await expect(preview(page).getByAltText('Tall')).toBeInViewport();
+  await page.keyboard.type('\n\nTyped\n\n', { delay: 20 });
+  await expect(preview(page).getByText('Typed')).toBeInViewport();
+  await expect(preview(page).getByAltText('Tall')).toBeInViewport();
+});
+
+test('a fling that starts right after typing shows no blank and no jump', async ({ page }) => {
+  await page.setViewportSize({ width: 800, height: 400 });
+  await openShortNote(page, 'Words of part 15');
+  await page.keyboard.type('!');
+  await expect(preview(page)).not.toContainText('Last line');
+  expect(await fling(page, -120, 15)).toEqual({ jumps: 0, blanks: 0, interruptions: 0 });
+});
+
+test('the preview follows the cursor to the end of the note', async ({ page }) => {
+  await openShortNote(page, 'First');
+  await page.keyboard.type('s');
+  await page.keyboard.press('Control+End');
+  await page.keyboard.type('!\n\nAppended', { delay: 20 });
   await expect(preview(page).getByText('Last line!')).toBeInViewport();
+  await expect(preview(page).getByText('Appended')).toBeInViewport();
+});
+
+test('the preview shows what is typed into an emptied note', async ({ page }) => {
+  await openShortNote(page, 'Last line');
+  await page.keyboard.type('!');
   await page.keyboard.press('Control+a');
   await page.keyboard.press('Delete');
   await expect(preview(page)).toBeEmpty();

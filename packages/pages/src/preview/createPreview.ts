@@ -168,13 +168,17 @@ export function createPreview(options: PreviewOptions): Preview {
     },
     scrollTo(position, depth = 0) {
       const idle = frame === 0;
+      viewport.setWriting(false);
       lastJump = () => viewport.show(position, depth);
       defer({ goal: { position, depth }, move: undefined });
       // Scroll sync must not lag a frame behind the other pane.
       if (idle) ready();
     },
     keepInView(position) {
-      if (visible) defer({ move: () => viewport.keepInView(position) });
+      if (!visible) return;
+      // A frame's first key is rendered at once, so that both panes share one layout pass.
+      if (!due.move) applyEdits();
+      defer({ move: () => viewport.keepInView(position) });
     },
     find(query, from) {
       if (query) applyEdits();

@@ -42,7 +42,12 @@ export class Stage {
       return false;
     });
 
-    scroller.addEventListener('pointerenter', () => viewport.setWriting(false));
+    const stopWriting = (): void => {
+      viewport.setWriting(false);
+      this.rest.resume();
+    };
+    scroller.addEventListener('pointerenter', stopWriting);
+    scroller.addEventListener('focusin', stopWriting);
     scroller.addEventListener('scroll', () => {
       if (!host.ready() || !viewport.scrolled()) return;
       this.rest.disturb();

@@ -53,6 +53,10 @@ export class Strip {
     return last ? this.bottomOf(last, this.blocks.length - 1) : 0;
   }
 
+  get hasFloats(): boolean {
+    return this.blocks.some(({ element }) => element.classList.contains('floats'));
+  }
+
   holds(position: number): boolean {
     return position >= this.from && (position < this.to || this.remaining === 0);
   }

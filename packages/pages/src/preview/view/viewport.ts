@@ -6,7 +6,10 @@ import type { BlockDocument, EditedSpan } from '../format';
 /** Pixels kept ready beyond each edge for scrolling. Twice as far out, blocks are dropped. */
 const OVERSCAN = 900;
 
-/** A document up to this length ends up wholly in the DOM, for screen readers and selection. */
+/** The overscan while typing, when each mounted block adds to the layout and paint of a key. */
+const WRITING_OVERSCAN = 150;
+
+/** Unless it is being typed, a document up to this length is wholly mounted, for screen readers. */
 const SHORT_DOCUMENT = 40_000;
 
 /** The most positions drawn between two measurements, and in one idle step. */
@@ -67,12 +70,13 @@ export class Viewport {
   resized(goal?: Place): void {
     const { offsetWidth: width, clientHeight: height } = this.scroller;
     const rewrapped = width !== this.size.width;
+    const hasNewHeight = height !== this.size.height;
     this.size = { width, height };
     if (rewrapped) this.track.forget();
     if (width === 0) this.shown.from = goal?.position ?? this.shown.from;
     else if (goal) this.show(goal.position, goal.depth, rewrapped);
     else if (rewrapped) this.show(this.shown.from, 0, true);
-    else this.arrange(0);
+    else if (hasNewHeight || !this.isArranged()) this.arrange(0);
   }
 
   /** Makes up for a picture or a font that moved the text. Returns whether `resized` is due. */
@@ -83,7 +87,7 @@ export class Viewport {
       this.setWriting(false);
       return true;
     }
-    if (Math.abs(this.strip.height - this.arrangedHeight) < 0.5) return false;
+    if (this.isArranged()) return false;
     this.holdStill();
     return true;
   }
@@ -93,10 +97,15 @@ export class Viewport {
     const origin = (this.pin.position = movedBy(span, this.pin.position));
     const budget = shown.to - shown.from + BATCH;
     shown.from = movedBy(span, shown.from);
+    shown.to = movedBy(span, shown.to);
+    const oldBlockCount = strip.blocks.length;
+    const oldRemaining = strip.remaining - (span.newTo - span.oldTo);
     strip.replace(blocksAfterEdit(content, strip, { span, origin, budget }));
+    const hasSameRange = strip.blocks.length === oldBlockCount && strip.remaining === oldRemaining;
+    if (!hasSameRange) this.arrangedHeight = NaN;
   }
 
-  /** From a key until the reader next reaches for the preview, it moves only when told to. */
+  /** From a key until the user scrolls or enters the preview, little beyond the screen is drawn. */
   setWriting(writing: boolean): void {
     this.writing = writing;
     this.track.paintOnly(writing ? { top: this.top, height: this.size.height } : null);
@@ -145,11 +154,21 @@ export class Viewport {
   /** One step of what can wait until nothing moves. Returns whether more is left. */
   tidy(): boolean {
     const { strip } = this;
-    const reach = this.content.length <= SHORT_DOCUMENT ? Infinity : OVERSCAN;
-    const grew = this.grow(reach);
+    const grew = this.grow(this.getIdleOverscan());
     if (!grew && strip.blocks.length > 0) this.rebase();
     this.arrange(0);
     return grew;
+  }
+
+  /** Whether the last `arrange` still holds, as it does after a key that wraps no line. */
+  private isArranged(): boolean {
+    return Math.abs(this.strip.height - this.arrangedHeight) < 0.5;
+  }
+
+  private getIdleOverscan(): number {
+    // A float can reach the screen from a block that is far above it.
+    if (this.writing && !this.strip.hasFloats) return WRITING_OVERSCAN;
+    return this.content.length <= SHORT_DOCUMENT ? Infinity : OVERSCAN;
   }
 
   private arrange(overscan: number): void {
@@ -207,10 +226,11 @@ export class Viewport {
 
   private trim(): void {
     const { strip } = this;
-    if (this.content.length <= SHORT_DOCUMENT) return;
+    const margin = 2 * this.getIdleOverscan();
+    if (margin === Infinity) return;
     const top = this.top - this.track.lead;
-    const start = strip.indexAtHeight(top - 2 * OVERSCAN);
-    const end = strip.indexAtHeight(top + this.size.height + 2 * OVERSCAN) + 1;
+    const start = strip.indexAtHeight(top - margin);
+    const end = strip.indexAtHeight(top + this.size.height + margin) + 1;
     if (start === 0 && end === strip.blocks.length) return;
     const selection = getSelection();
     const selecting = selection?.type === 'Range' && strip.article.contains(selection.anchorNode);
