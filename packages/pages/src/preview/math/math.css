@@ -24,6 +24,11 @@
   text-align: right;
 }
 
+/* A positioned box is a paint layer, which each key in its paragraph would update. */
+[data-math='inline'] .katex-html > .katex-base {
+  position: static;
+}
+
 /* An invisible letter at each end keeps a bracket or a comma on the same line as its formula. */
 [data-math='inline'] .katex-html > .katex-base:is(:first-child, :last-child) {
   display: inline;

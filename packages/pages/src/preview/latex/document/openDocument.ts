@@ -6,6 +6,7 @@ import { createLinkedFiles } from './linkedFiles';
 import { Passages } from './passages';
 import { shareAt } from './shares';
 import type { Format } from '../../format';
+import { RecentCache } from '../../render/recentCache';
 import { textOf } from '../engine/html';
 import type { Mark } from '../engine/marks';
 
@@ -15,6 +16,7 @@ const AFTER_OPENING_MS = 120;
 const AFTER_KEY_MS = 300;
 /** A note this short is read whole at once, so that its references never show as pending. */
 const SHORT_NOTE = 4000;
+const CACHED_BLOCK_COUNT = 100;
 
 /** Reads as far as the preview asks at once, and the rest in the background. */
 export const openDocument: Format = (source, host) => {
@@ -22,6 +24,8 @@ export const openDocument: Format = (source, host) => {
   let isCatalogueStale = true;
   /** The marks at the last refresh. Most keys change none, and then nothing else needs redoing. */
   let shownMarks: readonly Mark[] | null = null;
+  /** Every key asks for all mounted blocks again. */
+  let answeredHtml = new RecentCache<string>(CACHED_BLOCK_COUNT);
   let isClosed = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -33,7 +37,10 @@ export const openDocument: Format = (source, host) => {
   const passages = new Passages(source, files.read);
 
   function currentCatalogue(): Catalogue {
-    if (!catalogue || isCatalogueStale) catalogue = catalogueOf(passages.all());
+    if (!catalogue || isCatalogueStale) {
+      catalogue = catalogueOf(passages.all());
+      answeredHtml = new RecentCache(CACHED_BLOCK_COUNT);
+    }
     isCatalogueStale = false;
     return catalogue;
   }
@@ -64,7 +71,7 @@ export const openDocument: Format = (source, host) => {
     blockAt(position) {
       if (passages.source.length <= SHORT_NOTE) currentCatalogue();
       const { from, to, html } = shareAt(passages.at(position), position);
-      const key = answered(html, catalogue);
+      const key = answeredHtml.get(html) ?? answeredHtml.set(html, answered(html, catalogue));
       return { from, to, key, html: () => key };
     },
     edit(edited, span) {
