@@ -20,6 +20,12 @@ test('a change to one run of prose is patched as text', () => {
   expect(element.textContent).toBe("It <img>'s an oak\n");
 });
 
+test('text nodes that only equal the runs in number are not patched', () => {
+  const html = '<p><span data-math="inline"></span>x<br>x</b>y</p>';
+  const element = render(html.replace('</b>', '!</b>'), render(html));
+  expect(element.textContent).toBe('xx!y');
+});
+
 test('a formula is typeset again when its macros change along with the prose', () => {
   const html = '<p>Let <span data-math="inline">\\size</span></p>';
   const element = render(html, undefined, '\\def\\size{1}');

@@ -36,13 +36,16 @@ export function patchText(
 
   const leafNodes = getLeafNodes(element, signatures);
   if (leafNodes.length !== oldRuns.length) return false;
-  const [change, ...otherChanges] = leafNodes
-    .map((node, index) => ({ node, oldRun: oldRuns[index] ?? '', newRun: newRuns[index] ?? '' }))
-    .filter(({ oldRun, newRun }) => oldRun !== newRun);
-  if (!change || otherChanges.length > 0) return false;
-  // A formula's node is an element, whose `nodeValue` is null.
-  if (change.node.nodeValue !== decodeHTML(change.oldRun)) return false;
+  const runs = leafNodes.map((node, index) => ({
+    node,
+    oldText: decodeHTML(oldRuns[index] ?? ''),
+    newText: decodeHTML(newRuns[index] ?? ''),
+  }));
+  if (runs.some(({ node, oldText }) => node instanceof Text && node.data !== oldText)) return false;
 
-  change.node.nodeValue = decodeHTML(change.newRun);
+  const [change, ...otherChanges] = runs.filter(({ oldText, newText }) => oldText !== newText);
+  // A formula's node is an element, and needs typesetting.
+  if (!(change?.node instanceof Text) || otherChanges.length > 0) return false;
+  change.node.data = change.newText;
   return true;
 }
