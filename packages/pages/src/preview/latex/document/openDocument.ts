@@ -24,8 +24,8 @@ export const openDocument: Format = (source, host) => {
   let isCatalogueStale = true;
   /** The marks at the last refresh. Most keys change none, and then nothing else needs redoing. */
   let shownMarks: readonly Mark[] | null = null;
-  /** Every key asks for all mounted blocks again. */
-  let answeredHtml = new RecentCache<string>(CACHED_BLOCK_COUNT);
+  /** After each edit, `blockAt` is called for every mounted block. */
+  let resolvedHtmlCache = new RecentCache<string>(CACHED_BLOCK_COUNT);
   let isClosed = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,7 +39,7 @@ export const openDocument: Format = (source, host) => {
   function currentCatalogue(): Catalogue {
     if (!catalogue || isCatalogueStale) {
       catalogue = catalogueOf(passages.all());
-      answeredHtml = new RecentCache(CACHED_BLOCK_COUNT);
+      resolvedHtmlCache = new RecentCache(CACHED_BLOCK_COUNT);
     }
     isCatalogueStale = false;
     return catalogue;
@@ -71,7 +71,8 @@ export const openDocument: Format = (source, host) => {
     blockAt(position) {
       if (passages.source.length <= SHORT_NOTE) currentCatalogue();
       const { from, to, html } = shareAt(passages.at(position), position);
-      const key = answeredHtml.get(html) ?? answeredHtml.set(html, answered(html, catalogue));
+      const key =
+        resolvedHtmlCache.get(html) ?? resolvedHtmlCache.set(html, answered(html, catalogue));
       return { from, to, key, html: () => key };
     },
     edit(edited, span) {

@@ -88,13 +88,15 @@ export class SegmentMap {
       removed.push(...step.removed);
       seam = step.end;
     }
-    const keptFacts = this.isComplete && keepFacts(removed, added);
-    if (keptFacts && preceding && preceding.to <= from) this.restoreIfEqual(first, preceding);
-    return keptFacts;
+    const areFactsUnchanged = this.isComplete && keepFacts(removed, added);
+    if (areFactsUnchanged && preceding && preceding.to <= from) {
+      this.restoreSegmentIfEqual(first, preceding);
+    }
+    return areFactsUnchanged;
   }
 
   /** Rendered HTML is cached by segment identity, so an unedited segment keeps its object. */
-  private restoreIfEqual(index: number, { item: old, from }: Placed<Segment>): void {
+  private restoreSegmentIfEqual(index: number, { item: old, from }: Placed<Segment>): void {
     const current = this.segments.at(index);
     if (current?.from !== from || !isSameSegment(current.item, old)) return;
     this.segments.remove(index, 1);
