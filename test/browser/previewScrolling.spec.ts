@@ -147,7 +147,7 @@ for (const [name, sendInput] of Object.entries({
   });
 }
 
-test('a floated picture that hangs into the pane stays during typing', async ({ page }) => {
+test('a floated picture that overlaps the pane stays mounted during typing', async ({ page }) => {
   const picture = `data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='60' height='1500'/%3E`;
   const text = `<img src="tall.svg" alt="Tall" align="right">\n\n${'Line\n\n'.repeat(60)}`;
   await openDocumentPage(page, text, { position: 210, linked: { 'tall.svg': picture } });

@@ -168,7 +168,7 @@ export function createPreview(options: PreviewOptions): Preview {
     },
     scrollTo(position, depth = 0) {
       const idle = frame === 0;
-      viewport.setWriting(false);
+      viewport.setTyping(false);
       lastJump = () => viewport.show(position, depth);
       defer({ goal: { position, depth }, move: undefined });
       // Scroll sync must not lag a frame behind the other pane.
@@ -176,8 +176,9 @@ export function createPreview(options: PreviewOptions): Preview {
     },
     keepInView(position) {
       if (!visible) return;
-      // A frame's first key is rendered at once, so that both panes share one layout pass.
-      if (!due.move) applyEdits();
+      // Rendering before the frame starts lets both panes share one layout pass.
+      const isFirstKeyOfFrame = due.move === undefined;
+      if (isFirstKeyOfFrame) applyEdits();
       defer({ move: () => viewport.keepInView(position) });
     },
     find(query, from) {

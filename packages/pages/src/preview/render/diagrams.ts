@@ -35,9 +35,10 @@ async function drawingOf(source: string, themed: boolean): Promise<string> {
   return drawing.outerHTML;
 }
 
-function problemOf(error: unknown): HTMLElement {
+function formatErrorHtml(error: unknown): string {
   const reason = error instanceof Error ? error.message : '';
-  return create('div', 'diagram-error', create('b', '', 'Can’t draw this diagram'), reason);
+  const title = create('b', '', 'Can’t draw this diagram');
+  return create('div', 'diagram-error', title, reason).outerHTML;
 }
 
 export function diagramPiece(pre: HTMLElement, setting: DiagramSetting): Piece {
@@ -49,7 +50,7 @@ export function diagramPiece(pre: HTMLElement, setting: DiagramSetting): Piece {
   pre.replaceWith(element);
 
   async function draw(): Promise<void> {
-    const drawing = await drawingOf(source, setting.themed);
+    const drawing = await drawingOf(source, setting.themed).catch(formatErrorHtml);
     // The theme may have changed meanwhile.
     if (key() === signature) drawings.set(signature, drawing);
     element.innerHTML = drawing;
@@ -65,9 +66,7 @@ export function diagramPiece(pre: HTMLElement, setting: DiagramSetting): Piece {
       // The last drawing stays until the new one is ready.
       const isDiagram = replaced instanceof Element && replaced.matches('.diagram');
       element.append(...(isDiagram ? replaced.childNodes : ['Drawing the diagram…']));
-      await setting
-        .schedule(draw, element)
-        .catch((error: unknown) => element.replaceChildren(problemOf(error)));
+      await setting.schedule(draw, element);
     },
   };
 }

@@ -42,12 +42,12 @@ export class Stage {
       return false;
     });
 
-    const stopWriting = (): void => {
-      viewport.setWriting(false);
+    const endTyping = (): void => {
+      viewport.setTyping(false);
       this.rest.resume();
     };
-    scroller.addEventListener('pointerenter', stopWriting);
-    scroller.addEventListener('focusin', stopWriting);
+    scroller.addEventListener('pointerenter', endTyping);
+    scroller.addEventListener('focusin', endTyping);
     scroller.addEventListener('scroll', () => {
       if (!host.ready() || !viewport.scrolled()) return;
       this.rest.disturb();

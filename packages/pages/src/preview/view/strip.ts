@@ -1,7 +1,7 @@
+import { BlockStates } from './blockStates';
 import type { Block, BlockDocument } from '../format';
-import { RecentCache } from '../render/recentCache';
 
-interface Mounted {
+export interface Mounted {
   readonly from: number;
   readonly to: number;
   readonly key: string;
@@ -21,8 +21,7 @@ const mounted = ({ from, to, key }: Block, element: HTMLElement): Mounted => ({
 /** The run of consecutive blocks that is in the DOM. Heights count from the article's top. */
 export class Strip {
   blocks: Mounted[] = [];
-  /** Which `details` were open in the blocks that have scrolled away, by key. */
-  private readonly folds = new RecentCache<boolean[]>(200);
+  readonly unmountedStates = new BlockStates();
 
   constructor(
     readonly article: HTMLElement,
@@ -108,19 +107,18 @@ export class Strip {
     const goal = Math.max(0, this.from - Math.max(1, amount));
     while (this.from > goal) {
       const block = this.content.blockAt(this.from - 1);
-      const element = this.drawAsLeft(block);
-      this.article.prepend(element);
-      this.blocks.unshift(mounted(block, element));
+      const mountedBlock = mounted(block, this.draw(block));
+      this.article.prepend(mountedBlock.element);
+      this.blocks.unshift(mountedBlock);
+      this.unmountedStates.restoreState(mountedBlock);
     }
   }
 
   keep(start: number, end: number): void {
     const dropped = [...this.blocks.splice(end), ...this.blocks.splice(0, start)];
-    for (const { key, element } of dropped) {
-      const folds = Array.from(element.querySelectorAll('details'), ({ open }) => open);
-      if (folds.length > 0) this.folds.set(key, folds);
-      element.remove();
-    }
+    // All reads come before the first removal, which would force a layout for each of them.
+    for (const block of dropped) this.unmountedStates.saveState(block);
+    for (const { element } of dropped) element.remove();
   }
 
   /** Unchanged blocks keep their element, and a changed one takes over the element it displaces. */
@@ -159,17 +157,9 @@ export class Strip {
 
   private append(position: number): void {
     const block = this.content.blockAt(position);
-    this.blocks.push(mounted(block, this.article.appendChild(this.drawAsLeft(block))));
-  }
-
-  private drawAsLeft(block: Block): HTMLElement {
-    const element = this.draw(block);
-    const folds = this.folds.get(block.key);
-    if (!folds) return element;
-    element
-      .querySelectorAll('details')
-      .forEach((fold, index) => (fold.open = folds[index] ?? false));
-    return element;
+    const mountedBlock = mounted(block, this.article.appendChild(this.draw(block)));
+    this.blocks.push(mountedBlock);
+    this.unmountedStates.restoreState(mountedBlock);
   }
 
   private topOf({ from, element }: Mounted): number {

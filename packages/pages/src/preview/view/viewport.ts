@@ -7,7 +7,7 @@ import type { BlockDocument, EditedSpan } from '../format';
 const OVERSCAN = 900;
 
 /** The overscan while typing, when each mounted block adds to the layout and paint of a key. */
-const WRITING_OVERSCAN = 150;
+const TYPING_OVERSCAN = 150;
 
 /** Unless it is being typed, a document up to this length is wholly mounted, for screen readers. */
 const SHORT_DOCUMENT = 40_000;
@@ -30,8 +30,9 @@ export class Viewport {
   private size = { width: 0, height: 0 };
   /** A position, and the height on the track where it has to stay. */
   private pin = { position: 0, y: 0 };
-  private writing = false;
-  private arrangedHeight = 0;
+  private isTyping = false;
+  /** The strip's height at the last `arrange`. Null after an edit that added or removed blocks. */
+  private arrangedHeight: number | null = 0;
   private shown = { from: 0, to: 0 };
 
   constructor(
@@ -51,7 +52,7 @@ export class Viewport {
     if (step === 0 || this.scroller.offsetWidth !== this.size.width) return false;
     const { strip, track, size } = this;
     const top = (this.top += step);
-    this.writing = false;
+    this.isTyping = false;
     if (top <= 0 && track.lead !== 0 && (track.lead > 0 || -step > size.height / 2)) {
       this.show(0, 0);
     } else if (strip.remaining > 0 && top + size.height >= track.height - 1) {
@@ -84,7 +85,7 @@ export class Viewport {
     const { offsetWidth, clientHeight } = this.scroller;
     if (offsetWidth === 0) return false;
     if (offsetWidth !== this.size.width || clientHeight !== this.size.height) {
-      this.setWriting(false);
+      this.setTyping(false);
       return true;
     }
     if (this.isArranged()) return false;
@@ -98,17 +99,18 @@ export class Viewport {
     const budget = shown.to - shown.from + BATCH;
     shown.from = movedBy(span, shown.from);
     shown.to = movedBy(span, shown.to);
+    strip.unmountedStates.applyEdit(span);
     const oldBlockCount = strip.blocks.length;
     const oldRemaining = strip.remaining - (span.newTo - span.oldTo);
     strip.replace(blocksAfterEdit(content, strip, { span, origin, budget }));
     const hasSameRange = strip.blocks.length === oldBlockCount && strip.remaining === oldRemaining;
-    if (!hasSameRange) this.arrangedHeight = NaN;
+    if (!hasSameRange) this.arrangedHeight = null;
   }
 
   /** From a key until the user scrolls or enters the preview, little beyond the screen is drawn. */
-  setWriting(writing: boolean): void {
-    this.writing = writing;
-    this.track.paintOnly(writing ? { top: this.top, height: this.size.height } : null);
+  setTyping(isTyping: boolean): void {
+    this.isTyping = isTyping;
+    this.track.paintOnly(isTyping ? { top: this.top, height: this.size.height } : null);
   }
 
   /** Every height may have changed, which the next `resized` has to allow for. */
@@ -136,7 +138,7 @@ export class Viewport {
 
   keepInView(position: number): void {
     const { strip, size } = this;
-    this.setWriting(true);
+    this.setTyping(true);
     if (!strip.holds(position)) return this.show(position, 0.5);
     const y = this.track.lead + strip.heightOf(position) - this.top;
     if (y < LINE && this.top > 0) this.show(position, 0.2);
@@ -154,20 +156,21 @@ export class Viewport {
   /** One step of what can wait until nothing moves. Returns whether more is left. */
   tidy(): boolean {
     const { strip } = this;
-    const grew = this.grow(this.getIdleOverscan());
+    const grew = this.grow(this.getTargetOverscan());
     if (!grew && strip.blocks.length > 0) this.rebase();
     this.arrange(0);
     return grew;
   }
 
-  /** Whether the last `arrange` still holds, as it does after a key that wraps no line. */
+  /** True if no block has moved since the last `arrange`, as after a key that wraps no line. */
   private isArranged(): boolean {
+    if (this.arrangedHeight === null) return false;
     return Math.abs(this.strip.height - this.arrangedHeight) < 0.5;
   }
 
-  private getIdleOverscan(): number {
+  private getTargetOverscan(): number {
     // A float can reach the screen from a block that is far above it.
-    if (this.writing && !this.strip.hasFloats) return WRITING_OVERSCAN;
+    if (this.isTyping && !this.strip.hasFloats) return TYPING_OVERSCAN;
     return this.content.length <= SHORT_DOCUMENT ? Infinity : OVERSCAN;
   }
 
@@ -185,7 +188,7 @@ export class Viewport {
       this.repin();
     }
     this.arrangedHeight = this.strip.height;
-    this.setWriting(this.writing);
+    this.setTyping(this.isTyping);
   }
 
   private holdStill(): void {
@@ -226,7 +229,7 @@ export class Viewport {
 
   private trim(): void {
     const { strip } = this;
-    const margin = 2 * this.getIdleOverscan();
+    const margin = 2 * this.getTargetOverscan();
     if (margin === Infinity) return;
     const top = this.top - this.track.lead;
     const start = strip.indexAtHeight(top - margin);

@@ -13,6 +13,13 @@ export function freeWideParts(article: HTMLElement): void {
 
 const cutAt = (end: string): string => `.table-frame[data-${end}], [data-${end}] > pre`;
 
+/** The parts of `block` that scroll independently. `keepPartsInLine` scrolls the others. */
+export function getUncutParts(block: HTMLElement): Element[] {
+  return [...block.querySelectorAll(MAY_BE_WIDE)].filter(
+    (part) => !part.matches(`${cutAt('continued')}, ${cutAt('continues')}`),
+  );
+}
+
 /** The mounted parts of the one code block or table that `part` was cut from. */
 function partsAround(part: Element): Element[] {
   const parts = [part];
